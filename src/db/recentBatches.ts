@@ -1,0 +1,81 @@
+// The queries that suggest a batch from the recent ones.
+import { parseISO } from 'date-fns/parseISO';
+
+import { createRangeEndingOn } from '@/lib/dates';
+import type { Batch, BatchSummary, LocalDate, Thousandths } from '@/lib/types';
+import type { BatchUnit } from '@/lib/units';
+import type { SqlReader } from '@/services/types';
+
+import { ORDER_BY_NEWEST, queryBatches, SELECT_BATCH_SUMMARIES } from './batchQueries';
+
+const FREQUENCY_DAY_COUNT = 30;
+const FREQUENT_SWEET_COUNT = 9;
+const RECENT_QUANTITY_COUNT = 10;
+
+/**
+ * Lists the latest batch of each frequent sweet. Batches dated or logged today do not count
+ * towards the ranking, so the order is constant all day; their sweets are appended if missing.
+ */
+export function listFrequentSweets(reader: SqlReader, today: LocalDate): Promise<BatchSummary[]> {
+  const { startDate } = createRangeEndingOn(today, FREQUENCY_DAY_COUNT);
+  const startOfToday = parseISO(today).toISOString();
+
+  return reader.query(
+    `WITH usage AS MATERIALIZED (
+       SELECT sweet_id AS id,
+         count(*) FILTER (WHERE produced_date < ?2 AND created_at < ?3) AS earlier_count,
+         min(created_at) FILTER (WHERE produced_date = ?2 OR created_at >= ?3) AS first_today_at
+       FROM batch INDEXED BY batch_by_date
+       WHERE produced_date BETWEEN ?1 AND ?2
+       GROUP BY sweet_id
+     ),
+     ranking AS (
+       SELECT id, row_number() OVER (ORDER BY earlier_count DESC, id) AS position
+       FROM usage
+       JOIN sweet USING (id)
+       WHERE earlier_count > 0 AND NOT archived
+     ),
+     frequent AS MATERIALIZED (
+       SELECT position, first_today_at,
+         (
+           SELECT batch.id
+           FROM batch
+           WHERE sweet_id = usage.id AND produced_date <= ?2
+           ${ORDER_BY_NEWEST}
+           LIMIT 1
+         ) AS latest_batch_id
+       FROM usage
+       LEFT JOIN ranking ON ranking.id = usage.id AND position <= ${FREQUENT_SWEET_COUNT}
+       WHERE position IS NOT NULL OR first_today_at IS NOT NULL
+     )
+     ${SELECT_BATCH_SUMMARIES}
+     JOIN frequent ON latest_batch_id = batch.id
+     WHERE NOT sweet.archived
+     ORDER BY position NULLS LAST, first_today_at`,
+    [startDate, today, startOfToday]
+  );
+}
+
+export async function getLatestBatch(reader: SqlReader, sweetId: string): Promise<Batch | null> {
+  const [batch] = await queryBatches(reader, `WHERE sweet_id = ? ${ORDER_BY_NEWEST} LIMIT 1`, [
+    sweetId,
+  ]);
+  return batch ?? null;
+}
+
+/** Lists the quantities of the last ten batches of a sweet in `unit`. */
+export async function listRecentQuantities(
+  reader: SqlReader,
+  sweetId: string,
+  unit: BatchUnit
+): Promise<Thousandths[]> {
+  const rows = await reader.query<{ quantity: Thousandths }>(
+    `SELECT quantity_produced AS quantity
+     FROM batch
+     WHERE sweet_id = ? AND unit = ?
+     ${ORDER_BY_NEWEST}
+     LIMIT ${RECENT_QUANTITY_COUNT}`,
+    [sweetId, unit]
+  );
+  return rows.map((row) => row.quantity);
+}

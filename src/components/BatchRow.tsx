@@ -1,0 +1,96 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useFormatters } from '@/hooks/useFormatters';
+import type { BatchSummary } from '@/lib/types';
+import { calculateYield } from '@/lib/yield';
+import { spacing } from '@/theme';
+import { AppPressable } from '@/ui/AppPressable';
+import { AppText } from '@/ui/AppText';
+import { Chip } from '@/ui/Chip';
+import { Figure } from '@/ui/Figure';
+import { Column, Row } from '@/ui/Flex';
+import { useTheme } from '@/ui/ThemeProvider';
+import { useLayout } from '@/ui/useLayout';
+
+import { SweetPhoto } from './SweetPhoto';
+import { useWasteStatus, WasteBadge } from './WasteBadge';
+
+/** With less width than this for the text, the badge moves under it. */
+const MIN_TEXT_WIDTH = 112;
+
+interface BatchRowProps {
+  batch: BatchSummary;
+  /** Replaces the sweet's name, in a list of one sweet's batches. */
+  title?: string;
+}
+
+export const BatchRow = memo(function BatchRow({
+  batch,
+  title = batch.sweetName,
+}: BatchRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatAmount, formatQuantity, formatTime, formatUnit } = useFormatters();
+  const { textScale } = useTheme();
+  const { isTablet } = useLayout();
+  const figures = calculateYield(batch.quantityProduced, batch.totalWaste);
+  const wasteStatus = useWasteStatus(figures);
+  const time = formatTime(batch.producedAt);
+  const label = [
+    title,
+    time,
+    formatAmount(batch.quantityProduced, batch.unit),
+    wasteStatus.accessibilityLabel,
+  ].join(', ');
+
+  return (
+    <Row gap="md">
+      <AppPressable
+        label={label}
+        onPress={() => router.navigate(`/batch/${batch.id}`)}
+        style={styles.summary}
+      >
+        <SweetPhoto name={batch.sweetName} photoUri={batch.photoUri} />
+        <Row flex={1} gap="xs" wrap>
+          <Column flex={1} style={{ minWidth: MIN_TEXT_WIDTH * textScale }}>
+            <AppText variant="labelLarge" numberOfLines={2}>
+              {title}
+            </AppText>
+            <Row align="baseline" wrap style={styles.details}>
+              <AppText variant="bodySmall" color="textSecondary">
+                {time}
+              </AppText>
+              <Figure
+                value={formatQuantity(batch.quantityProduced)}
+                unit={formatUnit(batch.unit)}
+              />
+            </Row>
+          </Column>
+          <WasteBadge figures={figures} />
+        </Row>
+      </AppPressable>
+      {isTablet && (
+        <Chip
+          icon={Plus}
+          label={t('common.waste')}
+          accessibilityLabel={t('common.addWasteTo', { name: title, time })}
+          onPress={() => router.navigate(`/batch/${batch.id}/waste`)}
+        />
+      )}
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md - 2,
+  },
+  details: { columnGap: spacing.sm },
+});

@@ -1,0 +1,67 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useFormatters } from '@/hooks/useFormatters';
+import type { Sweet } from '@/lib/types';
+import { spacing } from '@/theme';
+import { useTheme } from '@/ui/ThemeProvider';
+import { useMeasuredWidth } from '@/ui/useMeasuredWidth';
+
+import { SweetTile } from './SweetTile';
+
+const CELL_PADDING = spacing.md / 2;
+const GRID_PADDING = spacing.xl - CELL_PADDING;
+
+interface SweetGridProps {
+  sweets: Sweet[];
+  minTileWidth: number;
+  emptyState: ReactElement;
+  /** Space under the last row, for a floating button. */
+  paddingBottom?: number;
+  onSelect: (sweet: Sweet) => void;
+}
+
+/** A virtualized photo grid with as many columns as its width holds. */
+export function SweetGrid({
+  sweets,
+  minTileWidth,
+  emptyState,
+  paddingBottom = GRID_PADDING,
+  onSelect,
+}: SweetGridProps): ReactNode {
+  const { formatUnit } = useFormatters();
+  const { textScale } = useTheme();
+  const { width, onLayout } = useMeasuredWidth(useWindowDimensions().width);
+  const minCellWidth = minTileWidth * textScale + 2 * CELL_PADDING;
+  const columnCount = Math.max(2, Math.floor((width - 2 * GRID_PADDING) / minCellWidth));
+
+  return (
+    <View onLayout={onLayout} style={styles.grid}>
+      <FlashList
+        data={sweets}
+        numColumns={columnCount}
+        keyExtractor={(sweet) => sweet.id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: GRID_PADDING, paddingBottom }}
+        ListEmptyComponent={emptyState}
+        renderItem={({ item: sweet }) => (
+          <View style={styles.cell}>
+            <SweetTile
+              name={sweet.name}
+              photoUri={sweet.photoUri}
+              subtitle={formatUnit(sweet.defaultUnit)}
+              onPress={() => onSelect(sweet)}
+            />
+          </View>
+        )}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flex: 1 },
+  cell: { flexGrow: 1, padding: CELL_PADDING },
+});

@@ -1,0 +1,33 @@
+import {
+  keepPreviousData,
+  type QueryKey,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { Database } from '@/db/database';
+
+import { useDatabase } from './useDatabase';
+
+interface DatabaseQueryOptions {
+  /** Keeps the result of the previous `queryKey` while a new one loads. */
+  keepsPreviousData?: boolean;
+  /** Reads once and ignores later writes, as the initial values of a form need. */
+  isReadOnce?: boolean;
+}
+
+/** Runs `read`, and runs it again after every write. `queryKey` must hold each of its inputs. */
+export function useDatabaseQuery<Data>(
+  queryKey: QueryKey,
+  read: (database: Database) => Promise<Data>,
+  { keepsPreviousData = false, isReadOnce = false }: DatabaseQueryOptions = {}
+): UseQueryResult<Data> {
+  const database = useDatabase();
+
+  return useQuery({
+    queryKey,
+    queryFn: () => read(database),
+    staleTime: isReadOnce ? 'static' : Infinity,
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+  });
+}

@@ -1,0 +1,13 @@
+import { type Context, use } from 'react';
+
+/** Returns the value of `context`. Throws if no provider is above the caller. */
+export function useRequiredContext<Value>(
+  context: Context<Value | null>,
+  contextName: string
+): Value {
+  const value = use(context);
+  if (value === null) {
+    throw new Error(`${contextName} has no provider`);
+  }
+  return value;
+}

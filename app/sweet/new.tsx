@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { SweetFormScreen } from '@/features/sweets/SweetFormScreen';
+
+export default function NewSweetRoute(): ReactNode {
+  const { name } = useLocalSearchParams<{ name?: string }>();
+  return <SweetFormScreen initialName={name ?? ''} />;
+}

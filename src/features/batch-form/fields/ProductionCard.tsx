@@ -1,0 +1,112 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactNode } from 'react';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SweetPhoto } from '@/components/SweetPhoto';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { Sweet } from '@/lib/types';
+import { BATCH_UNITS, type BatchUnit } from '@/lib/units';
+import { spacing } from '@/theme';
+import { AppPressable } from '@/ui/AppPressable';
+import { AppText } from '@/ui/AppText';
+import { Card } from '@/ui/Card';
+import { ChipGroup } from '@/ui/ChipGroup';
+import { FieldError } from '@/ui/FieldError';
+import { Column, Row } from '@/ui/Flex';
+import { Icon } from '@/ui/Icon';
+
+import { AmountField } from './AmountField';
+import { ProducedAtChip } from './ProducedAtChip';
+import { QuantityHint } from './QuantityHint';
+import { ScaleIngredientsChip } from './ScaleIngredientsChip';
+import { useAmountError } from './useAmountError';
+import type { BatchFormValues } from '../model/formValues';
+
+interface ProductionCardProps {
+  sweet: Sweet | undefined;
+  onChangeSweet: () => void;
+}
+
+/** The sweet, time, quantity and unit of the batch. */
+export function ProductionCard({ sweet, onChangeSweet }: ProductionCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatUnit } = useFormatters();
+  const { control, setValue, trigger } = useFormContext<BatchFormValues>();
+  const { errors } = useFormState({ control, name: ['sweetId', 'producedAt'] });
+  const unit = useWatch({ control, name: 'unit' });
+  const quantityError = useAmountError('quantity');
+  const sweetName = sweet?.name ?? t('batchForm.chooseSweet');
+
+  function changeUnit(newUnit: BatchUnit): void {
+    setValue('unit', newUnit);
+    void trigger();
+  }
+
+  return (
+    <Card>
+      <Row gap="sm" wrap>
+        <AppPressable
+          label={t('batchForm.sweetButton', { name: sweetName })}
+          onPress={onChangeSweet}
+          style={styles.sweetButton}
+        >
+          {sweet && <SweetPhoto name={sweet.name} photoUri={sweet.photoUri} />}
+          <Column style={styles.sweetText}>
+            <AppText variant="overline" color="textSecondary">
+              {t('common.sweet')}
+            </AppText>
+            <Row gap="xs">
+              <AppText variant="titleSmall">{sweetName}</AppText>
+              <Icon icon={ChevronDown} size={18} />
+            </Row>
+          </Column>
+        </AppPressable>
+        <ProducedAtChip />
+      </Row>
+      <FieldError message={errors.sweetId?.message ?? errors.producedAt?.message} />
+
+      <Column gap="sm">
+        <AppText aria-hidden variant="overline" color="textSecondary">
+          {t('batchForm.quantity')}
+        </AppText>
+        <Row gap="sm" wrap>
+          <AmountField
+            isLarge
+            name="quantity"
+            label={t('batchForm.quantity')}
+            unit={unit}
+            isInvalid={quantityError !== undefined}
+            style={styles.quantity}
+          />
+          <ScaleIngredientsChip />
+        </Row>
+        <FieldError message={quantityError} />
+        <QuantityHint />
+      </Column>
+
+      <ChipGroup
+        fill
+        label={t('common.unit')}
+        options={BATCH_UNITS}
+        value={unit}
+        formatOption={formatUnit}
+        onChange={changeUnit}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  sweetButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: 54,
+  },
+  sweetText: { flexShrink: 1 },
+  quantity: { flex: 1, minWidth: 160 },
+});

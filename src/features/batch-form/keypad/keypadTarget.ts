@@ -1,0 +1,27 @@
+import { create } from 'zustand';
+
+import type { Unit } from '@/lib/units';
+
+export type AmountFieldName =
+  'quantity' | `waste.${number}.quantity` | `ingredients.${number}.amount`;
+
+export interface KeypadTarget {
+  name: AmountFieldName;
+  label: string;
+  unit: Unit;
+}
+
+interface KeypadState {
+  /** Identifies the amount field that had the focus last. Its `name` changes with its row index. */
+  activeFieldId: string | null;
+  /** The current description of that field. */
+  target: KeypadTarget | null;
+  /** The field's text is selected, so the next key replaces it. */
+  isTextSelected: boolean;
+}
+
+export const useKeypadTarget = create<KeypadState>(() => ({
+  activeFieldId: null,
+  target: null,
+  isTextSelected: false,
+}));

@@ -1,0 +1,38 @@
+import { useEffect, useId } from 'react';
+import { KeyboardController } from 'react-native-keyboard-controller';
+
+import { useLayout } from '@/ui/useLayout';
+
+import { type KeypadTarget, useKeypadTarget } from './keypadTarget';
+
+interface KeypadField {
+  /** The window has a docked keypad, so the system keyboard must stay closed. */
+  hasKeypad: boolean;
+  isKeypadTarget: boolean;
+  handleFocus: () => void;
+}
+
+/** Makes an amount field the keypad's target from its focus until another amount gets the focus. */
+export function useKeypadField({ name, label, unit }: KeypadTarget): KeypadField {
+  const { isTablet: hasKeypad } = useLayout();
+  const fieldId = useId();
+  const isActive = useKeypadTarget(({ activeFieldId }) => activeFieldId === fieldId);
+
+  useEffect(() => {
+    if (!isActive) {
+      return undefined;
+    }
+    useKeypadTarget.setState({ target: { name, label, unit } });
+    return () => useKeypadTarget.setState({ target: null });
+  }, [isActive, name, label, unit]);
+
+  function handleFocus(): void {
+    useKeypadTarget.setState({ activeFieldId: fieldId, isTextSelected: true });
+    if (hasKeypad) {
+      // Android leaves the keyboard of the previous text field open.
+      void KeyboardController.dismiss({ keepFocus: true });
+    }
+  }
+
+  return { hasKeypad, isKeypadTarget: hasKeypad && isActive, handleFocus };
+}

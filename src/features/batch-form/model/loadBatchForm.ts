@@ -1,0 +1,97 @@
+import { getBatch } from '@/db/batchQueries';
+import type { Database } from '@/db/database';
+import { deleteDraft, type Draft, getDraft } from '@/db/drafts';
+import { listIngredients } from '@/db/ingredients';
+import { listSweets } from '@/db/sweets';
+import { listWasteReasons } from '@/db/wasteReasons';
+import { combineDateAndTime, toLocalDate, toLocalDateTime } from '@/lib/dates';
+import type { DecimalSeparator } from '@/lib/quantity';
+import type { Batch, CatalogRecord, LocalDate } from '@/lib/types';
+
+import {
+  type BatchFormValues,
+  createEditValues,
+  createEmptyValues,
+  duplicateBatch,
+} from './formValues';
+
+export type BatchFormSource =
+  { kind: 'new'; date?: LocalDate } | { kind: 'edit' | 'duplicate' | 'draft'; batchId: string };
+
+export interface InitialBatchForm {
+  values: BatchFormValues;
+  /** The batch that the form edits; `null` for a new one. */
+  storedBatch: Batch | null;
+  /** An `outdated` draft was discarded, because its batch changed after the draft's form opened. */
+  draftStatus?: 'restored' | 'outdated';
+}
+
+function createNewValues(date: LocalDate | undefined, now: Date): BatchFormValues {
+  if (date === undefined || date >= toLocalDate(now)) {
+    return createEmptyValues();
+  }
+  return {
+    ...createEmptyValues(),
+    producedAt: combineDateAndTime(date, toLocalDateTime(now)),
+    isDateChosen: true,
+  };
+}
+
+function keepExistingId(records: CatalogRecord[], id: string): string {
+  return records.some((record) => record.id === id) ? id : '';
+}
+
+/** Empties each field whose record is gone, and replaces "Now" with the time of the last edit. */
+async function restoreDraftValues(
+  database: Database,
+  { values, editedAt }: Draft<BatchFormValues>
+): Promise<BatchFormValues> {
+  const sweets = await listSweets(database);
+  const ingredients = await listIngredients(database);
+  const reasons = await listWasteReasons(database);
+
+  return {
+    ...values,
+    sweetId: keepExistingId(sweets, values.sweetId),
+    producedAt: values.producedAt ?? editedAt,
+    waste: values.waste.map((row) => ({ ...row, reasonId: keepExistingId(reasons, row.reasonId) })),
+    ingredients: values.ingredients.map((row) => ({
+      ...row,
+      ingredientId: keepExistingId(ingredients, row.ingredientId),
+    })),
+  };
+}
+
+/** Loads the initial state of the form. Returns `null` if the batch or draft does not exist. */
+export async function loadBatchForm(
+  database: Database,
+  source: BatchFormSource,
+  separator: DecimalSeparator,
+  now: Date
+): Promise<InitialBatchForm | null> {
+  if (source.kind === 'new') {
+    return { values: createNewValues(source.date, now), storedBatch: null };
+  }
+
+  const batch = await getBatch(database, source.batchId);
+  if (source.kind === 'duplicate') {
+    return batch && { values: duplicateBatch(batch, separator), storedBatch: null };
+  }
+
+  const editForm = batch && { values: createEditValues(batch, separator), storedBatch: batch };
+  const draft =
+    source.kind === 'draft' && (await getDraft<BatchFormValues>(database, source.batchId));
+  if (!draft) {
+    return editForm;
+  }
+
+  if (draft.recordUpdatedAt !== (batch?.updatedAt ?? null)) {
+    await deleteDraft(database, draft.recordId);
+    return editForm && { ...editForm, draftStatus: 'outdated' };
+  }
+  return {
+    values: await restoreDraftValues(database, draft),
+    storedBatch: batch,
+    draftStatus: 'restored',
+  };
+}

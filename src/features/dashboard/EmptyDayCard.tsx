@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/ui/AppText';
+import { Card } from '@/ui/Card';
+import { EmptyState } from '@/ui/EmptyState';
+import { Row } from '@/ui/Flex';
+import { useLayout } from '@/ui/useLayout';
+
+import type { WasteTrend } from './loadDashboard';
+import { LogBatchButton } from './LogBatchButton';
+import { TrendSparkline } from './TrendSparkline';
+
+export function EmptyDayCard({ trend }: { trend: WasteTrend | null }): ReactNode {
+  const { t } = useTranslation();
+  const { isCompact } = useLayout();
+
+  return (
+    <>
+      <Card variant="tinted">
+        <EmptyState
+          size={isCompact && trend ? 'small' : 'large'}
+          title={t('dashboard.noBatches')}
+          message={t('dashboard.emptyDayMessage')}
+        >
+          <LogBatchButton variant="primary" />
+        </EmptyState>
+      </Card>
+      {trend && (
+        <Card>
+          <Row gap="lg">
+            <AppText role="heading" variant="titleSmall">
+              {t('common.wastePercent')}
+            </AppText>
+            <TrendSparkline trend={trend} color="onWasteContainer" />
+          </Row>
+        </Card>
+      )}
+    </>
+  );
+}

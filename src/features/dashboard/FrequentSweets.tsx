@@ -1,0 +1,77 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { SweetTile } from '@/components/SweetTile';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { BatchSummary } from '@/lib/types';
+import { spacing } from '@/theme';
+import { AppText } from '@/ui/AppText';
+import { Column, Row } from '@/ui/Flex';
+import { useTheme } from '@/ui/ThemeProvider';
+import { useLayout } from '@/ui/useLayout';
+import { useMeasuredWidth } from '@/ui/useMeasuredWidth';
+
+const MIN_TILE_WIDTH = 116;
+const ESTIMATED_GRID_WIDTH = 480;
+
+/** The "Make again" tiles: a grid beside the batch list, or one scrolling row above it. */
+export function FrequentSweets({ latestBatches }: { latestBatches: BatchSummary[] }): ReactNode {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
+  const { hasTwoPanes: isGrid } = useLayout();
+  const { width, onLayout } = useMeasuredWidth(ESTIMATED_GRID_WIDTH);
+  const minCellWidth = MIN_TILE_WIDTH * useTheme().textScale + spacing.md;
+
+  // In the scrolling row, part of the next tile stays visible to show that there are more.
+  const columnCount = Math.max(2, Math.floor((width + spacing.md) / minCellWidth));
+  const tileWidth =
+    Math.floor((width + spacing.md) / (isGrid ? columnCount : columnCount + 0.4)) - spacing.md;
+
+  const tiles = latestBatches.map(
+    ({ id, sweetId, sweetName, photoUri, quantityProduced, unit }) => {
+      const amount = formatAmount(quantityProduced, unit);
+      return (
+        <View key={sweetId} style={{ width: tileWidth }}>
+          <SweetTile
+            name={sweetName}
+            photoUri={photoUri}
+            subtitle={amount}
+            label={t('dashboard.makeAgainLabel', { name: sweetName, amount })}
+            onPress={() => router.navigate(`/batch/${id}/duplicate`)}
+          />
+        </View>
+      );
+    }
+  );
+
+  return (
+    <Column gap="md" onLayout={onLayout}>
+      <AppText role="heading" variant="titleSmall">
+        {t('common.makeAgain')}
+      </AppText>
+      {isGrid ? (
+        <Row gap="md" align="stretch" wrap style={styles.grid}>
+          {tiles}
+        </Row>
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.row}
+          contentContainerStyle={styles.rowContent}
+        >
+          {tiles}
+        </ScrollView>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A measured width can be rounded up, which would wrap the last column.
+  grid: { marginRight: -1 },
+  row: { marginHorizontal: -spacing.xl },
+  rowContent: { gap: spacing.md, paddingHorizontal: spacing.xl },
+});

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TotalsTable } from '@/components/TotalsTable';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { BatchSummary } from '@/lib/types';
+import { calculateUnitTotals, findMostUsedUnit } from '@/lib/yield';
+import { Card } from '@/ui/Card';
+import { LabeledFigure } from '@/ui/Figure';
+import { Row } from '@/ui/Flex';
+
+import type { WasteTrend } from './loadDashboard';
+import { LogBatchButton } from './LogBatchButton';
+import { TrendSparkline } from './TrendSparkline';
+
+export function TodayCard({
+  batches,
+  trend,
+}: {
+  batches: BatchSummary[];
+  trend: WasteTrend | null;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { formatPercent, formatUnit } = useFormatters();
+
+  // The headline uses the sparkline's unit whenever today has a batch in it.
+  const hasTrendUnit = batches.some((batch) => batch.unit === trend?.unit);
+  const headlineUnit = hasTrendUnit ? trend?.unit : findMostUsedUnit(batches);
+  const headline = calculateUnitTotals(batches).find((totals) => totals.unit === headlineUnit);
+
+  return (
+    <Card variant="primary">
+      <Row gap="md" align="flex-end">
+        {headline && (
+          <LabeledFigure
+            variant="figureHero"
+            color="onPrimary"
+            labelColor="onPrimary"
+            label={t('dashboard.wasteToday', { unit: formatUnit(headline.unit) })}
+            value={formatPercent(headline.wastePermille)}
+          />
+        )}
+        {trend && <TrendSparkline trend={trend} color="onPrimary" />}
+      </Row>
+      <TotalsTable batches={batches} />
+      <LogBatchButton variant="ink" />
+    </Card>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useLanguage } from '@/hooks/useLanguage';
+import { CATALOGS } from '@/i18n/catalogs';
+import { ThemeProvider } from '@/ui/ThemeProvider';
+
+import { MessageScreen } from './MessageScreen';
+
+/** Replaces the root layout, and so its providers, after an uncaught render error. */
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+  const { common, shell } = CATALOGS[useLanguage()];
+
+  return (
+    <ThemeProvider>
+      <MessageScreen
+        title={shell.crash.title}
+        message={shell.crash.message}
+        actionLabel={common.retry}
+        onAction={retry}
+      />
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,20 @@
+// Replaces the native parts of third-party libraries. No module of the app is mocked.
+import 'expo-router/testing-library';
+
+import { notifyManager } from '@tanstack/react-query';
+import { act } from '@testing-library/react-native';
+
+import { NOW } from './builders';
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest')
+);
+
+// The mock that expo-router installs lacks this hook, which the toast library calls.
+jest.requireMock('react-native-reanimated').useReducedMotion = () => false;
+
+notifyManager.setNotifyFunction((notify) => act(notify));
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: NOW });
+});

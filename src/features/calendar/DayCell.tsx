@@ -1,0 +1,117 @@
+import { parseISO } from 'date-fns/parseISO';
+import compact from 'lodash/compact';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { useFormatters } from '@/hooks/useFormatters';
+import type { LocalDate } from '@/lib/types';
+import { isAboveTarget } from '@/lib/yield';
+import { usePreferences } from '@/state/preferences';
+import { borderWidths, radii, spacing } from '@/theme';
+import { AppPressable } from '@/ui/AppPressable';
+import { AppText } from '@/ui/AppText';
+import { Row } from '@/ui/Flex';
+import { createStylesHook, useTheme } from '@/ui/ThemeProvider';
+import { useLayout } from '@/ui/useLayout';
+
+import type { CalendarDay } from './loadCalendarMonth';
+import { TargetMark } from './TargetMark';
+import type { DateSelection } from './useSelectedDate';
+
+/** A cell's share of the window height. With one pane, the grid leaves room for the day's totals. */
+const HEIGHT_RATIOS = { onePane: 0.056, twoPanes: 0.1 };
+const DOT_SIZE = 6;
+
+interface DayCellProps {
+  date: LocalDate;
+  /** `undefined` for a day without batches. */
+  day: CalendarDay | undefined;
+  selection: DateSelection;
+}
+
+export function DayCell({ date, day, selection }: DayCellProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatCount, formatDate } = useFormatters();
+  const { hasTwoPanes, isTablet } = useLayout();
+  const { height: windowHeight } = useWindowDimensions();
+  const { targetSize } = useTheme();
+  const styles = useStyles();
+  const wasteTarget = usePreferences((preferences) => preferences.wasteTarget);
+
+  const isToday = date === selection.today;
+  const isSelected = date === selection.selectedDate;
+  const exceedsTarget = day?.unitTotals.some(({ wastePermille }) =>
+    isAboveTarget(wastePermille, wasteTarget)
+  );
+  const label = compact([
+    formatDate(date, 'longWeekdayDate'),
+    isToday && t('common.tabs.today'),
+    day && t('common.batchCount', { count: day.batches.length }),
+    exceedsTarget && t('common.aboveTarget'),
+  ]).join(', ');
+
+  const textColor = isSelected ? 'onPrimary' : 'text';
+  const heightRatio = hasTwoPanes ? HEIGHT_RATIOS.twoPanes : HEIGHT_RATIOS.onePane;
+
+  return (
+    <AppPressable
+      role="radio"
+      aria-checked={isSelected}
+      label={label}
+      haptic="selection"
+      hasShadow={isSelected}
+      disabled={date > selection.today}
+      onPress={() => selection.selectDate(date)}
+      style={[
+        styles.cell,
+        { minHeight: Math.max(targetSize, Math.round(windowHeight * heightRatio)) },
+        day && styles.withBatches,
+        isToday && styles.today,
+        isSelected && styles.selected,
+      ]}
+    >
+      <AppText
+        variant={isTablet ? 'figureMedium' : 'figureSmall'}
+        color={textColor}
+        numberOfLines={1}
+      >
+        {formatCount(parseISO(date).getDate())}
+      </AppText>
+      <Row style={styles.batchCount}>
+        {day && (
+          <>
+            <View style={[styles.dot, isSelected && styles.selectedDot]} />
+            <AppText variant="labelSmall" color={textColor} isFixedSize={!isTablet}>
+              {formatCount(day.batches.length)}
+            </AppText>
+          </>
+        )}
+      </Row>
+      {exceedsTarget && <TargetMark style={styles.targetMark} />}
+    </AppPressable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, textScale }) => ({
+  cell: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.input,
+    borderWidth: borderWidths.outline,
+    borderColor: colors.surface,
+  },
+  withBatches: { backgroundColor: colors.primaryContainer, borderColor: colors.primaryContainer },
+  today: { borderColor: colors.text },
+  selected: { backgroundColor: colors.primary, borderColor: colors.outline },
+  batchCount: { gap: 2, minHeight: 18 * textScale },
+  dot: {
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: radii.pill,
+    backgroundColor: colors.text,
+  },
+  selectedDot: { backgroundColor: colors.onPrimary },
+  targetMark: { position: 'absolute', top: -spacing.sm + 2, right: -spacing.sm + 2 },
+}));

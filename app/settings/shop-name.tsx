@@ -1,0 +1,1 @@
+export { ShopNameScreen as default } from '@/features/settings/shop/ShopNameScreen';

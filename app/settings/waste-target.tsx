@@ -1,0 +1,1 @@
+export { WasteTargetScreen as default } from '@/features/settings/shop/WasteTargetScreen';

@@ -1,0 +1,54 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCloseRoute } from '@/hooks/useCloseRoute';
+import { useSavePreferences } from '@/hooks/useSavePreferences';
+import { useServices } from '@/hooks/useServices';
+import { LANGUAGE_NAMES, LANGUAGES } from '@/i18n/catalogs';
+import { resolveLanguage } from '@/lib/locale';
+import { usePreferences } from '@/state/preferences';
+import { Icon } from '@/ui/Icon';
+import { ListCard } from '@/ui/ListCard';
+import { ListRow } from '@/ui/ListRow';
+import { Sheet } from '@/ui/sheet/Sheet';
+import { SheetScrollView } from '@/ui/sheet/SheetScrollView';
+
+export function LanguageScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { locale } = useServices();
+  const selectedLanguage = usePreferences((preferences) => preferences.language);
+  const closeRoute = useCloseRoute();
+  const saveMutation = useSavePreferences(closeRoute);
+
+  const options = [
+    {
+      language: null,
+      title: t('settings.deviceLanguage'),
+      subtitle: LANGUAGE_NAMES[resolveLanguage(null, locale)],
+    },
+    ...LANGUAGES.map((language) => ({ language, title: LANGUAGE_NAMES[language] })),
+  ];
+
+  return (
+    <Sheet width="small" title={t('common.language')} onClose={closeRoute}>
+      <SheetScrollView>
+        <ListCard>
+          {options.map(({ language, ...texts }) => (
+            <ListRow
+              key={String(language)}
+              role="radio"
+              aria-checked={language === selectedLanguage}
+              leading={
+                <Icon icon={language === selectedLanguage ? CircleCheck : Circle} size={24} />
+              }
+              onPress={() => saveMutation.mutate({ language })}
+              {...texts}
+            />
+          ))}
+        </ListCard>
+      </SheetScrollView>
+    </Sheet>
+  );
+}

@@ -5,5 +5,5 @@ import { SweetFormScreen } from '@/features/sweets/SweetFormScreen';
 
 export default function NewSweetRoute(): ReactNode {
   const { name } = useLocalSearchParams<{ name?: string }>();
-  return <SweetFormScreen initialName={name ?? ''} />;
+  return <SweetFormScreen source={{ kind: 'new', name: name ?? '' }} />;
 }

@@ -19,6 +19,8 @@ interface SweetGridProps {
   emptyState: ReactElement;
   /** Space under the last row, for a floating button. */
   paddingBottom?: number;
+  /** By default, the subtitle of a tile is its unit. */
+  formatSubtitle?: (sweet: Sweet) => string;
   onSelect: (sweet: Sweet) => void;
 }
 
@@ -28,6 +30,7 @@ export function SweetGrid({
   minTileWidth,
   emptyState,
   paddingBottom = GRID_PADDING,
+  formatSubtitle,
   onSelect,
 }: SweetGridProps): ReactNode {
   const { formatUnit } = useFormatters();
@@ -43,15 +46,16 @@ export function SweetGrid({
         numColumns={columnCount}
         keyExtractor={(sweet) => sweet.id}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: GRID_PADDING, paddingBottom }}
-        ListEmptyComponent={emptyState}
+        ListEmptyComponent={<View style={styles.cell}>{emptyState}</View>}
         renderItem={({ item: sweet }) => (
           <View style={styles.cell}>
             <SweetTile
               name={sweet.name}
               photoUri={sweet.photoUri}
-              subtitle={formatUnit(sweet.defaultUnit)}
+              subtitle={formatSubtitle?.(sweet) ?? formatUnit(sweet.defaultUnit)}
               onPress={() => onSelect(sweet)}
             />
           </View>

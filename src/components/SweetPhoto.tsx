@@ -1,10 +1,12 @@
 import { Image } from 'expo-image';
+import Candy from 'lucide-react-native/icons/candy';
 import { type ReactNode, useMemo, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useServices } from '@/hooks/useServices';
 import { radii } from '@/theme';
 import { AppText } from '@/ui/AppText';
+import { Icon } from '@/ui/Icon';
 import { createStylesHook } from '@/ui/ThemeProvider';
 
 interface SweetPhotoProps {
@@ -26,7 +28,7 @@ export function SweetPhoto({
   const styles = useStyles();
   const [failedUri, setFailedUri] = useState<string | null>(null);
   const uri = useMemo(() => photoUri && files.getUri('photos', photoUri), [files, photoUri]);
-  const [initial = ''] = name.toUpperCase();
+  const [initial] = name.trim().toUpperCase();
 
   return (
     <View aria-hidden style={[styles.frame, styles[variant], style]}>
@@ -40,14 +42,19 @@ export function SweetPhoto({
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <AppText
-          testID="sweet-photo-placeholder"
-          isFixedSize
-          variant={variant === 'cover' ? 'titleLarge' : 'titleMedium'}
-          color="textSecondary"
-        >
-          {initial}
-        </AppText>
+        <View testID="sweet-photo-placeholder">
+          {initial ? (
+            <AppText
+              isFixedSize
+              variant={variant === 'cover' ? 'titleLarge' : 'titleMedium'}
+              color="textSecondary"
+            >
+              {initial}
+            </AppText>
+          ) : (
+            <Icon icon={Candy} color="textSecondary" size={36} />
+          )}
+        </View>
       )}
     </View>
   );

@@ -1,6 +1,9 @@
+import { Mutex } from 'async-mutex';
 import difference from 'lodash/difference';
 
 import type { FileService, SqlReader } from '@/services/types';
+
+const cleanupMutex = new Mutex();
 
 async function listReferencedPhotos(reader: SqlReader): Promise<string[]> {
   const rows = await reader.query<{ photoUri: string }>(
@@ -14,17 +17,27 @@ async function listReferencedPhotos(reader: SqlReader): Promise<string[]> {
 }
 
 /**
+ * Runs `task`, which writes a photo and then stores a reference to it, while `deleteUnusedPhotos`
+ * waits. The lock is not reentrant, so `task` must not call `deleteUnusedPhotos`.
+ */
+export function runWithoutPhotoCleanup<Result>(task: () => Promise<Result>): Promise<Result> {
+  return cleanupMutex.runExclusive(task);
+}
+
+/**
  * Deletes the photo files that no sweet, draft or snapshot refers to. Nothing else deletes a photo.
- * Do not call it while a form or an import holds a new, unreferenced photo. It never rejects:
- * the next call deletes what a failed one left.
+ * Do not call it while an import holds new, unreferenced photos. It never rejects: the next call
+ * deletes what a failed one left.
  */
 export async function deleteUnusedPhotos(reader: SqlReader, files: FileService): Promise<void> {
   try {
-    // Listing the files first keeps a photo that is written and saved during this call.
-    const fileNames = await files.listFiles('photos');
-    for (const fileName of difference(fileNames, await listReferencedPhotos(reader))) {
-      await files.deleteFile('photos', fileName);
-    }
+    await cleanupMutex.runExclusive(async () => {
+      // Listing the files first keeps a photo that is written and saved during this call.
+      const fileNames = await files.listFiles('photos');
+      for (const fileName of difference(fileNames, await listReferencedPhotos(reader))) {
+        await files.deleteFile('photos', fileName);
+      }
+    });
   } catch (error) {
     console.warn('Failed to delete unused photos', error);
   }

@@ -57,11 +57,20 @@ export function useFormDraft<Values extends FieldValues>(
     []
   );
 
+  function discardDraft(): Promise<void> {
+    scheduleWrite.cancel();
+    return writeDraft(database, recordId, null);
+  }
+
   const handleValuesChange = useEffectEvent((values: Values, defaultValues: unknown) => {
-    const isChanged = isRestored || !isEqual(values, defaultValues);
-    const editedAt = toLocalDateTime(new Date());
-    const draft = { ...draftFields, ...describeValues(values), values, editedAt };
-    void scheduleWrite(database, recordId, isChanged ? draft : null);
+    if (isRestored || !isEqual(values, defaultValues)) {
+      const editedAt = toLocalDateTime(new Date());
+      const draft = { ...draftFields, ...describeValues(values), values, editedAt };
+      void scheduleWrite(database, recordId, draft);
+    } else {
+      // An unchanged form closes without a question, which would cancel a scheduled delete.
+      void discardDraft();
+    }
   });
 
   useEffect(() => {
@@ -95,9 +104,6 @@ export function useFormDraft<Values extends FieldValues>(
   return {
     hasChanges: () => isRestored || !isEqual(getValues(), form.formState.defaultValues),
     flushDraft: async () => scheduleWrite.flush(),
-    discardDraft: () => {
-      scheduleWrite.cancel();
-      return writeDraft(database, recordId, null);
-    },
+    discardDraft,
   };
 }

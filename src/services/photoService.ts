@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
@@ -6,6 +7,13 @@ import type { PhotoPickResult, PhotoService, PhotoSource } from './types';
 
 const MAX_EDGE_PX = 1200;
 const JPEG_QUALITY = 0.8;
+
+/** Android 7 to 9 also request the storage permission when the camera launches. */
+function isPermissionError(error: unknown): boolean {
+  return (
+    error instanceof Error && 'code' in error && error.code === 'ERR_USER_REJECTED_PERMISSIONS'
+  );
+}
 
 async function pickPhoto(source: PhotoSource): Promise<PhotoPickResult> {
   try {
@@ -19,6 +27,9 @@ async function pickPhoto(source: PhotoSource): Promise<PhotoPickResult> {
     const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
     return asset ? { status: 'picked', uri: asset.uri } : { status: 'cancelled' };
   } catch (error) {
+    if (isPermissionError(error)) {
+      return { status: 'denied' };
+    }
     console.warn(`Failed to launch the image picker with source "${source}"`, error);
     return { status: 'unavailable' };
   }
@@ -26,7 +37,18 @@ async function pickPhoto(source: PhotoSource): Promise<PhotoPickResult> {
 
 async function getPendingPhoto(): Promise<string | null> {
   const result = await ImagePicker.getPendingResultAsync();
-  return result && 'assets' in result ? (result.assets?.[0]?.uri ?? null) : null;
+  const asset = result && 'assets' in result ? result.assets?.[0] : undefined;
+  if (!asset) {
+    return null;
+  }
+
+  // `asset` is a copy. The killed process never deleted the camera's original in the same directory.
+  const copy = new File(asset.uri);
+  copy.parentDirectory
+    .list()
+    .filter((entry) => entry.name !== copy.name)
+    .forEach((entry) => entry.delete());
+  return asset.uri;
 }
 
 async function resizePhoto(uri: string): Promise<string> {

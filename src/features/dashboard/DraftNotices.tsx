@@ -3,11 +3,18 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { deleteDraft, type Draft, listDrafts, saveDraft } from '@/db/drafts';
+import {
+  type DeletedDraft,
+  deleteDraftWithPhoto,
+  recoverPendingPhoto,
+  restoreDraftWithPhoto,
+} from '@/db/draftPhotos';
+import { type Draft, listDrafts } from '@/db/drafts';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useFormatters } from '@/hooks/useFormatters';
 import { DRAFTS_QUERY_KEY } from '@/hooks/useFormDraft';
+import { useServices } from '@/hooks/useServices';
 import { getWrittenDate } from '@/lib/dates';
 import { useOpenDrafts } from '@/state/openDrafts';
 import { Button } from '@/ui/Button';
@@ -17,13 +24,19 @@ import { showToast } from '@/ui/toast';
 function DraftNotice({ draft }: { draft: Draft }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
-  const restore = useDatabaseMutation(saveDraft);
-  const discard = useDatabaseMutation(deleteDraft, {
-    onSuccess: () =>
-      showToast(t('dashboard.draft.discarded'), {
-        action: { label: t('common.undo'), onPress: () => restore.mutate(draft) },
-      }),
-  });
+  const { files } = useServices();
+  const restore = useDatabaseMutation((database, deletedDraft: DeletedDraft) =>
+    restoreDraftWithPhoto(database, files, deletedDraft)
+  );
+  const discard = useDatabaseMutation(
+    (database, recordId: string) => deleteDraftWithPhoto(database, files, recordId),
+    {
+      onSuccess: (deletedDraft) =>
+        showToast(t('dashboard.draft.discarded'), {
+          action: { label: t('common.undo'), onPress: () => restore.mutate(deletedDraft) },
+        }),
+    }
+  );
 
   const editedAt = `${formatDate(getWrittenDate(draft.editedAt), 'dayMonth')}, ${formatTime(draft.editedAt)}`;
 
@@ -44,7 +57,7 @@ function DraftNotice({ draft }: { draft: Draft }): ReactNode {
         grow
         size="small"
         label={t('dashboard.draft.continue')}
-        onPress={() => router.navigate(`/batch/${draft.recordId}/draft`)}
+        onPress={() => router.navigate(`/${draft.kind}/${draft.recordId}/draft`)}
       />
     </Notice>
   );
@@ -52,9 +65,19 @@ function DraftNotice({ draft }: { draft: Draft }): ReactNode {
 
 /** Offers back each form that was open when the app last stopped. */
 export function DraftNotices(): ReactNode {
+  const services = useServices();
   const { data: drafts = [] } = useDatabaseQuery(DRAFTS_QUERY_KEY, listDrafts);
   const openRecordIds = useOpenDrafts(({ recordIds }) => recordIds);
+  const photoRecovery = useDatabaseQuery(
+    ['pendingPhoto'],
+    (database) => recoverPendingPhoto(database, services),
+    { isReadOnce: true }
+  );
 
+  // A draft that opens before the recovery ends would lack its photo.
+  if (photoRecovery.isPending) {
+    return null;
+  }
   return drafts
     .filter((draft) => !openRecordIds.includes(draft.recordId))
     .map((draft) => <DraftNotice key={draft.recordId} draft={draft} />);

@@ -1,0 +1,1 @@
+export { SweetCatalogScreen as default } from '@/features/sweets/SweetCatalogScreen';

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { EmptyState } from '@/ui/EmptyState';
+
+import { AddSweetButton } from './AddSweetButton';
+
+interface CatalogEmptyStateProps {
+  searchName: string;
+  showsArchived: boolean;
+  /** The number of sweets that match the search and that the archived toggle hides. */
+  hiddenCount: number;
+  onToggleArchived: () => void;
+}
+
+export function CatalogEmptyState({
+  searchName,
+  showsArchived,
+  hiddenCount,
+  onToggleArchived,
+}: CatalogEmptyStateProps): ReactNode {
+  const { t } = useTranslation();
+  const filter = showsArchived ? 'archived' : 'active';
+  const cause = searchName === '' ? filter : 'search';
+
+  return (
+    <Card variant={cause === 'active' ? 'tinted' : 'outlined'} style={styles.card}>
+      <EmptyState
+        size={cause === 'active' ? 'large' : 'small'}
+        title={t(`sweets.empty.${cause}.title`)}
+        message={t(`sweets.empty.${cause}.message`)}
+      >
+        {!showsArchived && <AddSweetButton name={searchName} />}
+        {hiddenCount > 0 && (
+          <Button
+            variant="secondary"
+            label={t(`sweets.empty.${filter}.showHidden`, { count: hiddenCount })}
+            onPress={onToggleArchived}
+          />
+        )}
+      </EmptyState>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignSelf: 'center', width: '100%', maxWidth: 520 },
+});

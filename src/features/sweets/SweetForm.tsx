@@ -1,0 +1,149 @@
+import Info from 'lucide-react-native/icons/info';
+import { type ReactNode, useState } from 'react';
+import { FormProvider, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ArchivedNameNotice } from '@/components/ArchivedNameNotice';
+import { FormSheet } from '@/components/FormSheet';
+import { FormTextField } from '@/components/FormTextField';
+import { findByName } from '@/lib/names';
+import type { Sweet } from '@/lib/types';
+import { useCreatedSweet } from '@/state/createdSweet';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { Columns } from '@/ui/Columns';
+import { Notice } from '@/ui/Notice';
+import { SheetScrollView } from '@/ui/sheet/SheetScrollView';
+import { showToast } from '@/ui/toast';
+import { useLayout } from '@/ui/useLayout';
+
+import { BackfillDialog } from './BackfillDialog';
+import { DeleteSweetDialog } from './DeleteSweetDialog';
+import { PhotoCard } from './fields/PhotoCard';
+import { UnitFields } from './fields/UnitFields';
+import type { InitialSweetForm } from './model/loadSweetForm';
+import type { SweetUsage } from './model/sweetUsage';
+import { SweetActions } from './SweetActions';
+import { useSaveSweet } from './useSaveSweet';
+import { useSweetForm } from './useSweetForm';
+
+interface SweetFormProps {
+  initialForm: InitialSweetForm;
+  otherSweets: Sweet[];
+  usage: SweetUsage;
+}
+
+export function SweetForm({ initialForm, otherSweets, usage }: SweetFormProps): ReactNode {
+  const { t } = useTranslation();
+  const { isCompact } = useLayout();
+  const { storedSweet, draftStatus } = initialForm;
+  const controller = useSweetForm(initialForm, otherSweets);
+  const { form, draft, closeForm } = controller;
+  const { isSaving, backfillDialogProps, submitForm } = useSaveSweet(
+    controller,
+    storedSweet,
+    usage
+  );
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const { name = '', isPhotoPending } = useWatch({ control: form.control });
+  const duplicate = findByName(otherSweets, name);
+
+  /** The restored sweet replaces a new one. An edit stays open, because it is another sweet's. */
+  function handleDuplicateRestored(sweet: Sweet): void {
+    showToast(t('sweets.restore.done'));
+    if (!storedSweet) {
+      useCreatedSweet.setState({ sweet });
+      void draft.discardDraft();
+      closeForm();
+    }
+  }
+
+  const actions = storedSweet && (
+    <SweetActions
+      sweet={storedSweet}
+      canDelete={usage.canDelete}
+      hasChanges={draft.hasChanges()}
+      onSubmit={submitForm}
+      onDelete={() => setIsConfirmingDelete(true)}
+    />
+  );
+  const deleteDialog = storedSweet && isConfirmingDelete && (
+    <DeleteSweetDialog
+      sweet={storedSweet}
+      controller={controller}
+      onCancel={() => setIsConfirmingDelete(false)}
+    />
+  );
+
+  return (
+    <FormProvider {...form}>
+      <FormSheet
+        width="large"
+        title={storedSweet ? t('sweets.editTitle') : t('common.addSweet')}
+        status={storedSweet?.archived ? t('common.archived') : undefined}
+        overlay={backfillDialogProps ? <BackfillDialog {...backfillDialogProps} /> : deleteDialog}
+        footer={
+          <Button
+            label={t('common.save')}
+            isBusy={isSaving}
+            disabled={isPhotoPending}
+            onPress={() => submitForm('save')}
+          />
+        }
+        hasChanges={draft.hasChanges}
+        onDiscard={draft.discardDraft}
+        onClose={closeForm}
+      >
+        <SheetScrollView>
+          {draftStatus === 'outdated' && (
+            <Notice
+              icon={Info}
+              title={t('common.outdatedDraft.title')}
+              message={t('common.outdatedDraft.message')}
+            />
+          )}
+          <Columns
+            isSideBySide={!isCompact}
+            first={
+              <>
+                <PhotoCard draft={draft} />
+                {!isCompact && actions}
+              </>
+            }
+            second={
+              <>
+                <Card>
+                  <FormTextField
+                    control={form.control}
+                    name="name"
+                    label={t('common.name')}
+                    autoCapitalize="words"
+                    autoCorrect={false}
+                    autoFocus={initialForm.values.name === ''}
+                    returnKeyType="done"
+                  />
+                  {duplicate?.archived && (
+                    <ArchivedNameNotice
+                      table="sweet"
+                      record={duplicate}
+                      onRestored={() => handleDuplicateRestored(duplicate)}
+                    />
+                  )}
+                  <UnitFields />
+                  <FormTextField
+                    control={form.control}
+                    name="description"
+                    label={t('sweets.description')}
+                    placeholder={t('sweets.descriptionPlaceholder')}
+                    multiline
+                  />
+                </Card>
+                {isCompact && actions}
+              </>
+            }
+          />
+        </SheetScrollView>
+      </FormSheet>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,86 @@
+import pickBy from 'lodash/pickBy';
+
+import type { PhotoFormValues } from '@/db/draftPhotos';
+import type { SweetInput } from '@/db/sweets';
+import { MINOR_UNITS_PER_UNIT } from '@/lib/formatters';
+import { createId } from '@/lib/ids';
+import {
+  type DecimalResult,
+  type DecimalSeparator,
+  formatDecimalInput,
+  parseDecimal,
+  THOUSANDTHS_PER_UNIT,
+} from '@/lib/quantity';
+import type { Sweet } from '@/lib/types';
+import type { BatchUnit } from '@/lib/units';
+
+const MONEY_DECIMAL_PLACES = 2;
+const THOUSANDTHS_PER_MINOR_UNIT = THOUSANDTHS_PER_UNIT / MINOR_UNITS_PER_UNIT;
+
+interface UnitFormValues {
+  defaultUnit: BatchUnit;
+  /** The typed value of one `defaultUnit`; blank for none. */
+  unitValue: string;
+  /** The values that other units had when they were the default. They are never saved. */
+  otherUnitValues: Partial<Record<BatchUnit, string>>;
+}
+
+export interface SweetFormValues extends UnitFormValues, PhotoFormValues {
+  sweetId: string;
+  name: string;
+  description: string;
+}
+
+export function createNewValues(name: string): SweetFormValues {
+  return {
+    sweetId: createId(),
+    name,
+    description: '',
+    defaultUnit: 'kg',
+    unitValue: '',
+    otherUnitValues: {},
+    photoUri: null,
+    isPhotoPending: false,
+  };
+}
+
+export function createEditValues(sweet: Sweet, separator: DecimalSeparator): SweetFormValues {
+  return {
+    ...createNewValues(sweet.name),
+    sweetId: sweet.id,
+    description: sweet.description,
+    defaultUnit: sweet.defaultUnit,
+    unitValue:
+      sweet.unitValue === null
+        ? ''
+        : formatDecimalInput(sweet.unitValue * THOUSANDTHS_PER_MINOR_UNIT, separator),
+    photoUri: sweet.photoUri,
+  };
+}
+
+/** A value never carries over to another unit, and returns when its own unit is chosen again. */
+export function changeDefaultUnit(values: UnitFormValues, defaultUnit: BatchUnit): UnitFormValues {
+  const { [defaultUnit]: unitValue = '', ...otherUnitValues } = {
+    ...values.otherUnitValues,
+    [values.defaultUnit]: values.unitValue.trim(),
+  };
+  return { defaultUnit, unitValue, otherUnitValues: pickBy(otherUnitValues) };
+}
+
+export function parseMoney(text: string, separator: DecimalSeparator): DecimalResult {
+  return parseDecimal(text, MONEY_DECIMAL_PLACES, separator);
+}
+
+/** Converts `values` that passed validation. */
+export function toSweetInput(values: SweetFormValues, separator: DecimalSeparator): SweetInput {
+  const { value } = parseMoney(values.unitValue, separator);
+
+  return {
+    id: values.sweetId,
+    name: values.name,
+    description: values.description,
+    defaultUnit: values.defaultUnit,
+    unitValue: value === undefined ? null : value / THOUSANDTHS_PER_MINOR_UNIT,
+    photoUri: values.photoUri,
+  };
+}

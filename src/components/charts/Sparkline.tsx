@@ -31,10 +31,8 @@ export function Sparkline({
         width={width}
         height={HEIGHT}
         padding={PADDING}
-        yDomain={[
-          Math.min(...values) - DOMAIN_MARGIN_PERMILLE,
-          Math.max(...values) + DOMAIN_MARGIN_PERMILLE,
-        ]}
+        axisMinimum={Math.min(...values) - DOMAIN_MARGIN_PERMILLE}
+        axisMaximum={Math.max(...values) + DOMAIN_MARGIN_PERMILLE}
         color={colors[color]}
         pointFill={colors.onInk}
         pointRadius={4}

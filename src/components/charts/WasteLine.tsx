@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { G, Path, type PathProps } from 'react-native-svg';
+import { memo, type ReactNode } from 'react';
+import { G } from 'react-native-svg';
 import { VictoryLine } from 'victory-native/lib/components/victory-line';
 import { Curve } from 'victory-native/lib/components/victory-primitives/curve';
 import { Point } from 'victory-native/lib/components/victory-primitives/point';
@@ -8,46 +8,34 @@ import { VictoryScatter } from 'victory-native/lib/components/victory-scatter';
 import type { Permille } from '@/lib/types';
 import type { DayTotals } from '@/lib/yield';
 
-/** Draws Victory's path data. Victory's own primitive also passes DOM event and ARIA props. */
-function PlainPath({ d, style }: { d?: string; style?: PathProps }): ReactNode {
-  return (
-    <Path
-      d={d}
-      fill={style?.fill}
-      stroke={style?.stroke}
-      strokeWidth={style?.strokeWidth}
-      strokeLinecap="round"
-      strokeLinejoin="round"
-    />
-  );
-}
+import { getDayDomain, type PlotFrame } from './chartGeometry';
+import { PlainPath } from './PlainPath';
 
-interface WasteLineProps {
+interface WasteLineProps extends PlotFrame {
   days: DayTotals[];
-  width: number;
-  height: number;
-  padding: { top: number; bottom: number; left: number; right: number };
-  yDomain: [Permille, Permille];
+  axisMinimum: Permille;
+  axisMaximum: Permille;
   color: string;
   pointFill: string;
   pointRadius: number;
 }
 
 /** The daily waste percentage inside an `Svg`, with a gap for each day without batches. */
-export function WasteLine({
+export const WasteLine = memo(function WasteLine({
   days,
-  yDomain,
+  axisMinimum,
+  axisMaximum,
   color,
   pointFill,
   pointRadius,
   ...frame
 }: WasteLineProps): ReactNode {
   const points = days.map((day, index) => ({ x: index, y: day.wastePermille }));
-  const xDomain: [number, number] = [-0.5, days.length - 0.5];
+  const yDomain: [Permille, Permille] = [axisMinimum, axisMaximum];
   const plotProps = {
     ...frame,
     standalone: false,
-    domain: { x: xDomain, y: yDomain },
+    domain: { x: getDayDomain(days.length), y: yDomain },
     groupComponent: <G />,
   };
 
@@ -56,17 +44,17 @@ export function WasteLine({
       <VictoryLine
         {...plotProps}
         data={points}
-        dataComponent={<Curve pathComponent={<PlainPath />} />}
+        dataComponent={<Curve pathComponent={<PlainPath testID="waste-line" />} />}
         style={{ data: { fill: 'none', stroke: color, strokeWidth: 2.5 } }}
       />
       {/* Without points, a day between two gaps would be invisible. */}
       <VictoryScatter
         {...plotProps}
         data={points.filter((point) => point.y !== null)}
-        dataComponent={<Point pathComponent={<PlainPath />} />}
+        dataComponent={<Point pathComponent={<PlainPath testID="waste-point" />} />}
         size={pointRadius}
         style={{ data: { fill: pointFill, stroke: color, strokeWidth: 2 } }}
       />
     </>
   );
-}
+});

@@ -1,0 +1,79 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useWasteStatus } from '@/components/WasteBadge';
+import { useFormatters } from '@/hooks/useFormatters';
+import { AppText } from '@/ui/AppText';
+import { Badge } from '@/ui/Badge';
+import { Card } from '@/ui/Card';
+import { LabeledFigure } from '@/ui/Figure';
+import { Column, Row } from '@/ui/Flex';
+
+import { ChangeBadge } from './ChangeBadge';
+import type { UnitSummary } from '../model/period';
+
+const FIGURE_COLORS = { color: 'onPrimary', labelColor: 'onPrimary' } as const;
+
+interface SummaryCardProps {
+  summary: UnitSummary;
+  /** Shown under the figures. */
+  children?: ReactNode;
+}
+
+export function SummaryCard({ summary, children }: SummaryCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatPercent, formatPoints, formatQuantity, formatUnit } = useFormatters();
+  const { exceedsTarget } = useWasteStatus(summary);
+
+  const { wastePermille, previousWastePermille } = summary;
+  const dayCount = summary.days.length;
+  const quantities = [
+    { label: t('common.produced'), quantity: summary.produced },
+    { label: t('common.waste'), quantity: summary.totalWaste },
+    { label: t('common.netYield'), quantity: summary.netYield },
+  ];
+
+  return (
+    <Card variant="primary">
+      <Row gap="xs" justify="space-between" wrap>
+        <LabeledFigure
+          {...FIGURE_COLORS}
+          variant="figureHero"
+          label={t('insights.summary.title', { dayCount })}
+          value={formatPercent(wastePermille)}
+        />
+        <Column gap="xs" align="flex-end">
+          {exceedsTarget && (
+            <Badge tone="waste" icon={TriangleAlert} label={t('common.aboveTarget')} />
+          )}
+          {wastePermille !== null && previousWastePermille !== null && (
+            <Column accessible gap="xs" align="flex-end">
+              <ChangeBadge
+                change={wastePermille - previousWastePermille}
+                formatMagnitude={(magnitude) =>
+                  t('insights.summary.points', { points: formatPoints(magnitude) })
+                }
+              />
+              <AppText variant="bodySmall" color="onPrimary">
+                {t('insights.summary.comparison', { dayCount })}
+              </AppText>
+            </Column>
+          )}
+        </Column>
+      </Row>
+      <Row gap="sm" justify="space-between" wrap>
+        {quantities.map(({ label, quantity }) => (
+          <LabeledFigure
+            key={label}
+            {...FIGURE_COLORS}
+            label={label}
+            value={formatQuantity(quantity)}
+            unit={formatUnit(summary.unit)}
+          />
+        ))}
+      </Row>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useWasteStatus, WasteBadge } from '@/components/WasteBadge';
+import { useFormatters } from '@/hooks/useFormatters';
+
+import { BreakdownCard } from './BreakdownCard';
+import { SweetRow } from './SweetRow';
+import type { SweetTotals } from '../model/sweetRankings';
+
+function TopSweetRow({ totals }: { totals: SweetTotals }): ReactNode {
+  const { t } = useTranslation();
+  const { formatAmount, formatQuantity } = useFormatters();
+  const { accessibilityLabel } = useWasteStatus(totals);
+
+  return (
+    <SweetRow
+      sweet={totals}
+      unit={totals.unit}
+      subtitle={t('insights.wasteOfProduced', {
+        waste: formatQuantity(totals.totalWaste),
+        produced: formatAmount(totals.produced, totals.unit),
+      })}
+      figureLabel={accessibilityLabel}
+    >
+      <WasteBadge figures={totals} />
+    </SweetRow>
+  );
+}
+
+/** `sweetTotals` must share one unit. */
+export function TopSweetsCard({ sweetTotals }: { sweetTotals: SweetTotals[] }): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <BreakdownCard title={t('insights.topSweets')} collapsedRowCount={3}>
+      {sweetTotals.map((totals) => (
+        <TopSweetRow key={totals.sweetId} totals={totals} />
+      ))}
+    </BreakdownCard>
+  );
+}

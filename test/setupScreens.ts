@@ -16,5 +16,6 @@ jest.requireMock('react-native-reanimated').useReducedMotion = () => false;
 notifyManager.setNotifyFunction((notify) => act(notify));
 
 beforeEach(() => {
+  jest.clearAllMocks();
   jest.useFakeTimers({ now: NOW });
 });

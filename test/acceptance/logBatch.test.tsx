@@ -1,16 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { insertTestSweet } from '@test/builders';
+import { openNewBatchForm } from '@test/batchForm';
 import { countRows } from '@test/database';
 import { fillField, pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
-
-async function openFormForKajuKatli() {
-  const app = await renderApp({ seed: insertTestSweet });
-  await pressButton('Log batch');
-  await pressButton('Kaju Katli');
-  return app;
-}
 
 it('check 1: a first launch shows the empty Dashboard with a prompt to add a sweet', async () => {
   await renderApp();
@@ -20,7 +13,7 @@ it('check 1: a first launch shows the empty Dashboard with a prompt to add a swe
 });
 
 it('check 3: 200 pcs with waste of 10 and 6 show as 200, 16, 184 and 8.0%', async () => {
-  await openFormForKajuKatli();
+  await openNewBatchForm();
 
   await fillField('Quantity produced', '200');
   await pressButton('Add Breakage');
@@ -38,7 +31,7 @@ it('check 3: 200 pcs with waste of 10 and 6 show as 200, 16, 184 and 8.0%', asyn
 });
 
 it('check 4: waste of 60 from 50 produced blocks Save with an error on waste', async () => {
-  const { connection } = await openFormForKajuKatli();
+  const { connection } = await openNewBatchForm();
 
   await fillField('Quantity produced', '50');
   await pressButton('Add Breakage');
@@ -50,7 +43,7 @@ it('check 4: waste of 60 from 50 produced blocks Save with an error on waste', a
 });
 
 it('check 5: 12.5 pcs is an error', async () => {
-  await openFormForKajuKatli();
+  await openNewBatchForm();
 
   await fillField('Quantity produced', '12.5');
 

@@ -1,0 +1,68 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { addWasteRow, getQuantityField, insertFullBatch, openNewBatchForm } from '@test/batchForm';
+import { fillField, pressButton } from '@test/interactions';
+import { renderApp, setWindowSize, WINDOW_SIZES } from '@test/renderApp';
+
+async function typeOnKeypad(fieldLabel: string, keyLabels: string[]) {
+  fireEvent(screen.getByLabelText(fieldLabel), 'focus');
+  for (const label of keyLabels) {
+    await pressButton(label);
+  }
+}
+
+describe.each(['landscapeTablet', 'portraitTablet'] as const)('%s', (sizeName) => {
+  beforeEach(() =>
+    renderApp({
+      seed: insertFullBatch,
+      route: ({ id }) => `/batch/${id}/duplicate`,
+      windowSize: WINDOW_SIZES[sizeName],
+    })
+  );
+
+  it('replaces the copied quantity with the typed digits', async () => {
+    await typeOnKeypad('Quantity produced', ['3', '5', '0']);
+
+    expect(getQuantityField()).toHaveDisplayValue('350');
+  });
+
+  it('edits the focused amount with the decimal and delete keys', async () => {
+    await typeOnKeypad('Sugar amount', ['2', 'Decimal point', '7', 'Delete last digit', '5']);
+
+    expect(screen.getByLabelText('Sugar amount')).toHaveDisplayValue('2.5');
+  });
+
+  it('keeps editing the same amount after an earlier row is removed', async () => {
+    await typeOnKeypad('Sugar amount', ['2']);
+
+    await pressButton('Remove Ghee');
+    await pressButton('5');
+
+    expect(screen.getByLabelText('Sugar amount')).toHaveDisplayValue('25');
+  });
+
+  it('keeps the system keyboard closed', () => {
+    expect(getQuantityField()).toHaveProp('showSoftInputOnFocus', false);
+  });
+});
+
+it("uses the system's numeric keyboard on a phone", async () => {
+  await openNewBatchForm();
+
+  expect(getQuantityField().props).toMatchObject({
+    showSoftInputOnFocus: true,
+    keyboardType: 'decimal-pad',
+  });
+  expect(screen.queryByLabelText('Keypad')).toBeNull();
+});
+
+it('keeps the values across a rotation', async () => {
+  await openNewBatchForm(WINDOW_SIZES.landscapeTablet);
+  await fillField('Quantity produced', '200');
+  await addWasteRow('Breakage', '10');
+
+  setWindowSize(WINDOW_SIZES.portraitTablet);
+
+  expect(getQuantityField()).toHaveDisplayValue('200');
+  expect(screen.getByLabelText('Breakage waste')).toHaveDisplayValue('10');
+});

@@ -1,12 +1,19 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import type { ViewStyle } from 'react-native';
+import { useWindowDimensions, type ViewStyle } from 'react-native';
 
 import type { BatchSummary } from '@/lib/types';
 import { spacing } from '@/theme';
+import { Column } from '@/ui/Flex';
 import { ListCardItem } from '@/ui/ListCardItem';
+import { useTheme } from '@/ui/ThemeProvider';
+import { useLayout } from '@/ui/useLayout';
+import { useMeasuredWidth } from '@/ui/useMeasuredWidth';
 
 import { BatchRow } from './BatchRow';
+
+/** The widths that a row needs to have its badge beside its text, in dp at text scale 1. */
+const MIN_INLINE_WIDTHS = { withWasteButton: 500, withoutWasteButton: 380 };
 
 interface BatchListProps {
   batches: BatchSummary[];
@@ -25,20 +32,35 @@ export function BatchList({
   contentContainerStyle,
   formatRowTitle,
 }: BatchListProps): ReactNode {
+  const { isTablet: hasWasteButton } = useLayout();
+  const { textScale } = useTheme();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { width, onLayout } = useMeasuredWidth(windowWidth);
+  const minInlineWidth =
+    MIN_INLINE_WIDTHS[hasWasteButton ? 'withWasteButton' : 'withoutWasteButton'];
+  const isBadgeBelow = width < minInlineWidth * textScale * fontScale;
+
   return (
-    <FlashList
-      data={batches}
-      keyExtractor={(batch) => batch.id}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={contentContainerStyle}
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={{ paddingBottom: spacing.md }}
-      ListEmptyComponent={emptyState}
-      renderItem={({ item: batch, index }) => (
-        <ListCardItem index={index} itemCount={batches.length}>
-          <BatchRow batch={batch} title={formatRowTitle?.(batch)} />
-        </ListCardItem>
-      )}
-    />
+    <Column flex={1} onLayout={onLayout}>
+      <FlashList
+        data={batches}
+        keyExtractor={(batch) => batch.id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={contentContainerStyle}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={{ paddingBottom: spacing.md }}
+        ListEmptyComponent={emptyState}
+        renderItem={({ item: batch, index }) => (
+          <ListCardItem index={index} itemCount={batches.length}>
+            <BatchRow
+              batch={batch}
+              title={formatRowTitle?.(batch)}
+              isBadgeBelow={isBadgeBelow}
+              hasWasteButton={hasWasteButton}
+            />
+          </ListCardItem>
+        )}
+      />
+    </Column>
   );
 }

@@ -13,29 +13,27 @@ import { AppText } from '@/ui/AppText';
 import { Chip } from '@/ui/Chip';
 import { Figure } from '@/ui/Figure';
 import { Column, Row } from '@/ui/Flex';
-import { useTheme } from '@/ui/ThemeProvider';
-import { useLayout } from '@/ui/useLayout';
 
 import { SweetPhoto } from './SweetPhoto';
 import { useWasteStatus, WasteBadge } from './WasteBadge';
-
-/** With less width than this for the text, the badge moves under it. */
-const MIN_TEXT_WIDTH = 112;
 
 interface BatchRowProps {
   batch: BatchSummary;
   /** Replaces the sweet's name, in a list of one sweet's batches. */
   title?: string;
+  isBadgeBelow: boolean;
+  hasWasteButton: boolean;
 }
 
 export const BatchRow = memo(function BatchRow({
   batch,
   title = batch.sweetName,
+  isBadgeBelow,
+  hasWasteButton,
 }: BatchRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatQuantity, formatTime, formatUnit } = useFormatters();
-  const { textScale } = useTheme();
-  const { isTablet } = useLayout();
+
   const figures = calculateYield(batch.quantityProduced, batch.totalWaste);
   const wasteStatus = useWasteStatus(figures);
   const time = formatTime(batch.producedAt);
@@ -54,8 +52,8 @@ export const BatchRow = memo(function BatchRow({
         style={styles.summary}
       >
         <SweetPhoto name={batch.sweetName} photoUri={batch.photoUri} />
-        <Row flex={1} gap="xs" wrap>
-          <Column flex={1} style={{ minWidth: MIN_TEXT_WIDTH * textScale }}>
+        <Row flex={1} gap="xs" wrap={isBadgeBelow}>
+          <Column style={isBadgeBelow ? styles.fullWidth : styles.fill}>
             <AppText variant="labelLarge" numberOfLines={2}>
               {title}
             </AppText>
@@ -72,7 +70,7 @@ export const BatchRow = memo(function BatchRow({
           <WasteBadge figures={figures} />
         </Row>
       </AppPressable>
-      {isTablet && (
+      {hasWasteButton && (
         <Chip
           icon={Plus}
           label={t('common.waste')}
@@ -92,5 +90,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md - 2,
   },
+  fill: { flex: 1 },
+  fullWidth: { width: '100%' },
   details: { columnGap: spacing.sm },
 });

@@ -17,27 +17,18 @@ import { useMeasuredWidth } from '@/ui/useMeasuredWidth';
 
 import { WasteValueSummary } from './WasteValueSummary';
 
-/** `minWidth` is the width of the heading at text scale 1, in dp. */
+/** `minWidth` holds the longest word of the heading, in dp. */
 const COLUMNS = [
-  { key: 'produced', color: 'text', minWidth: 62 },
-  { key: 'waste', color: 'onWasteContainer', minWidth: 48 },
-  { key: 'netYield', color: 'onNetYieldContainer', minWidth: 64 },
-  { key: 'wastePercent', color: 'text', minWidth: 64 },
+  { key: 'produced', color: 'text', minWidth: 64 },
+  { key: 'waste', color: 'onWasteContainer', minWidth: 46 },
+  { key: 'netYield', color: 'onNetYieldContainer', minWidth: 52 },
+  { key: 'wastePercent', color: 'text', minWidth: 52 },
 ] as const;
 
-const UNIT_COLUMN_WIDTH = 36;
+const UNIT_COLUMN_WIDTH = 34;
 const DIGIT_WIDTH = 9.5;
 
 type TotalsRow = Record<'unit' | (typeof COLUMNS)[number]['key'], string>;
-
-function ColumnHeading({ column }: { column: (typeof COLUMNS)[number] }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <AppText variant="labelSmall" color="textSecondary">
-      {t(`common.${column.key}`)}
-    </AppText>
-  );
-}
 
 /** The totals of `batches` per unit. Where the columns do not fit, each unit takes two lines. */
 export function TotalsTable({ batches }: { batches: BatchSummary[] }): ReactNode {
@@ -57,25 +48,27 @@ export function TotalsTable({ batches }: { batches: BatchSummary[] }): ReactNode
   }));
 
   const columnWidths = COLUMNS.map(({ key, minWidth }) =>
-    Math.max(minWidth, ...rows.map((row) => row[key].length * DIGIT_WIDTH + spacing.xs))
+    Math.max(minWidth, ...rows.map((row) => row[key].length * DIGIT_WIDTH * scale + spacing.xs))
   );
-  const isStacked = (UNIT_COLUMN_WIDTH + sum(columnWidths)) * scale > width;
+  const isStacked = UNIT_COLUMN_WIDTH * scale + sum(columnWidths) > width;
   const unitStyle = { width: (UNIT_COLUMN_WIDTH + (isStacked ? spacing.md : 0)) * scale };
-  const cellStyles = columnWidths.map((flex) =>
-    isStacked ? styles.stackedCell : [styles.cell, { flex }]
+  const cellStyles = columnWidths.map((flexBasis) =>
+    isStacked ? styles.stackedCell : [styles.cell, { flexBasis }]
   );
 
   return (
     <Card style={styles.card}>
       <Column gap="sm" onLayout={onLayout}>
         {!isStacked && (
-          <Row aria-hidden>
-            <AppText variant="labelSmall" color="textSecondary" style={unitStyle}>
+          <Row aria-hidden align="flex-end">
+            <AppText isFixedSize variant="labelSmall" color="textSecondary" style={unitStyle}>
               {t('common.unit')}
             </AppText>
             {COLUMNS.map((column, index) => (
               <View key={column.key} style={cellStyles[index]}>
-                <ColumnHeading column={column} />
+                <AppText isFixedSize variant="labelSmall" color="textSecondary" align="right">
+                  {t(`common.${column.key}`)}
+                </AppText>
               </View>
             ))}
           </Row>
@@ -90,7 +83,11 @@ export function TotalsTable({ batches }: { batches: BatchSummary[] }): ReactNode
               <Row flex={1} wrap={isStacked}>
                 {COLUMNS.map((column, index) => (
                   <View key={column.key} style={cellStyles[index]}>
-                    {isStacked && <ColumnHeading column={column} />}
+                    {isStacked && (
+                      <AppText variant="labelSmall" color="textSecondary">
+                        {t(`common.${column.key}`)}
+                      </AppText>
+                    )}
                     <AppText variant="figureSmall" color={column.color}>
                       {row[column.key]}
                     </AppText>
@@ -117,6 +114,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md - 2,
     borderRadius: radii.button,
   },
-  cell: { alignItems: 'flex-end' },
+  cell: { flexGrow: 1, alignItems: 'flex-end', paddingLeft: spacing.xs },
   stackedCell: { minWidth: '50%', paddingRight: spacing.xs, paddingVertical: 2 },
 });

@@ -9,7 +9,7 @@ import type { SqlReader } from '@/services/types';
 import { ORDER_BY_NEWEST, queryBatches, SELECT_BATCH_SUMMARIES } from './batchQueries';
 
 const FREQUENCY_DAY_COUNT = 30;
-const FREQUENT_SWEET_COUNT = 9;
+const FREQUENT_SWEET_COUNT = 12;
 const RECENT_QUANTITY_COUNT = 10;
 
 /**

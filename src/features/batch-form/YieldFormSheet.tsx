@@ -1,6 +1,7 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { FormSheet } from '@/components/FormSheet';
 import { Button } from '@/ui/Button';
@@ -52,7 +53,7 @@ export function YieldFormSheet({
         label={t('common.save')}
         isBusy={isSaving}
         onPress={onSave}
-        style={{ flexGrow: 4, flexShrink: 0 }}
+        style={[styles.save, isFooterCondensed && !isCompact && styles.wideSave]}
       />
     </Row>
   );
@@ -91,3 +92,8 @@ export function YieldFormSheet({
     </FormSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  save: { flexGrow: 4, flexShrink: 0 },
+  wideSave: { minWidth: 200 },
+});

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { spacing } from '@/theme';
 import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
@@ -17,7 +19,7 @@ export function EmptyDayCard({ trend }: { trend: WasteTrend | null }): ReactNode
 
   return (
     <>
-      <Card variant="tinted">
+      <Card variant="tinted" style={!isCompact && !trend && styles.loneCard}>
         <EmptyState
           size={isCompact && trend ? 'small' : 'large'}
           title={t('dashboard.noBatches')}
@@ -39,3 +41,7 @@ export function EmptyDayCard({ trend }: { trend: WasteTrend | null }): ReactNode
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  loneCard: { alignSelf: 'center', width: '100%', maxWidth: 560, paddingVertical: spacing.xxxl },
+});

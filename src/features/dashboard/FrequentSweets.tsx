@@ -25,9 +25,9 @@ export function FrequentSweets({ latestBatches }: { latestBatches: BatchSummary[
   const minCellWidth = MIN_TILE_WIDTH * useTheme().textScale + spacing.md;
 
   // In the scrolling row, part of the next tile stays visible to show that there are more.
-  const columnCount = Math.max(2, Math.floor((width + spacing.md) / minCellWidth));
-  const tileWidth =
-    Math.floor((width + spacing.md) / (isGrid ? columnCount : columnCount + 0.4)) - spacing.md;
+  const partialColumn = isGrid ? 0 : 0.4;
+  const columnCount = Math.max(2, Math.floor((width + spacing.md) / minCellWidth - partialColumn));
+  const tileWidth = Math.floor((width + spacing.md) / (columnCount + partialColumn)) - spacing.md;
 
   const tiles = latestBatches.map(
     ({ id, sweetId, sweetName, photoUri, quantityProduced, unit }) => {

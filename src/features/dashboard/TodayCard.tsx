@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { TotalsTable } from '@/components/TotalsTable';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -8,10 +9,14 @@ import { calculateUnitTotals, findMostUsedUnit } from '@/lib/yield';
 import { Card } from '@/ui/Card';
 import { LabeledFigure } from '@/ui/Figure';
 import { Row } from '@/ui/Flex';
+import { useTheme } from '@/ui/ThemeProvider';
 
 import type { WasteTrend } from './loadDashboard';
 import { LogBatchButton } from './LogBatchButton';
 import { TrendSparkline } from './TrendSparkline';
+
+/** In a lower window, the table would push "Log batch" out of view. */
+const MIN_HEIGHT_FOR_TABLE_FIRST = 700;
 
 export function TodayCard({
   batches,
@@ -22,6 +27,9 @@ export function TodayCard({
 }): ReactNode {
   const { t } = useTranslation();
   const { formatPercent, formatUnit } = useFormatters();
+  const { textScale } = useTheme();
+  const { height, fontScale } = useWindowDimensions();
+  const isButtonFirst = height < MIN_HEIGHT_FOR_TABLE_FIRST * textScale * fontScale;
 
   // The headline uses the sparkline's unit whenever today has a batch in it.
   const hasTrendUnit = batches.some((batch) => batch.unit === trend?.unit);
@@ -42,8 +50,9 @@ export function TodayCard({
         )}
         {trend && <TrendSparkline trend={trend} color="onPrimary" />}
       </Row>
+      {isButtonFirst && <LogBatchButton variant="ink" />}
       <TotalsTable batches={batches} />
-      <LogBatchButton variant="ink" />
+      {!isButtonFirst && <LogBatchButton variant="ink" />}
     </Card>
   );
 }

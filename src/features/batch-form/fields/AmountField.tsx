@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useFormatters } from '@/hooks/useFormatters';
 import { spacing } from '@/theme';
@@ -11,21 +11,20 @@ import { AppText } from '@/ui/AppText';
 import { BaseInput } from '@/ui/BaseInput';
 import { Icon } from '@/ui/Icon';
 import { useInputStyles } from '@/ui/inputStyles';
-import { createStylesHook } from '@/ui/ThemeProvider';
+import { createStylesHook, useTheme } from '@/ui/ThemeProvider';
 
 import { type KeypadTarget, useKeypadTarget } from '../keypad/keypadTarget';
 import { useKeypadField } from '../keypad/useKeypadField';
 import type { BatchFormValues } from '../model/formValues';
 
-/** A longer amount in a row is set in smaller type. */
-const MAX_MEDIUM_TEXT_LENGTH = 4;
+/** The widths of the parts of a field in a row, in dp at text scale 1. */
+const ROW_WIDTHS = { character: 13, unit: 54, unitButton: 70 };
 
 interface AmountFieldProps extends KeypadTarget {
   isInvalid: boolean;
   isLarge?: boolean;
   /** Makes the unit a button. */
   onChangeUnit?: () => void;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function AmountField({
@@ -35,18 +34,22 @@ export function AmountField({
   isInvalid,
   isLarge = false,
   onChangeUnit,
-  style,
 }: AmountFieldProps): ReactNode {
   const { t } = useTranslation();
   const { formatUnit } = useFormatters();
   const inputStyles = useInputStyles();
   const styles = useStyles();
+  const { textScale } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { control } = useFormContext<BatchFormValues>();
   const { ref, value, onChange } = useController({ control, name }).field;
   const { hasKeypad, isKeypadTarget, handleFocus } = useKeypadField({ name, label, unit });
   const [isFocused, setIsFocused] = useState(false);
 
-  const rowVariant = value.length > MAX_MEDIUM_TEXT_LENGTH ? 'figureSmall' : 'figureMedium';
+  // A field in a row grows with its text, so no digit is hidden.
+  const characterCount = Math.max(value.length, onChangeUnit ? 6 : 4);
+  const rowWidth =
+    characterCount * ROW_WIDTHS.character + ROW_WIDTHS[onChangeUnit ? 'unitButton' : 'unit'];
   const unitText = (
     <AppText
       variant={isLarge ? 'labelLarge' : 'labelSmall'}
@@ -63,15 +66,14 @@ export function AmountField({
         inputStyles.box,
         (isFocused || isKeypadTarget) && inputStyles.focusedBox,
         isInvalid && inputStyles.invalidBox,
-        isLarge && styles.largeBox,
-        style,
+        isLarge ? styles.largeBox : { width: rowWidth * textScale * fontScale, flexShrink: 1 },
       ]}
     >
       <BaseInput
         ref={ref}
         label={label}
         value={value}
-        variant={isLarge ? 'figureLarge' : rowVariant}
+        variant={isLarge ? 'figureLarge' : 'figureMedium'}
         keyboardType="decimal-pad"
         returnKeyType={hasKeypad ? undefined : 'done'}
         showSoftInputOnFocus={!hasKeypad}
@@ -104,14 +106,14 @@ export function AmountField({
 }
 
 const useStyles = createStylesHook(({ targetSize }) => ({
-  largeBox: { minHeight: targetSize + spacing.lg },
+  largeBox: { flex: 1, minWidth: 160, minHeight: targetSize + spacing.lg },
   rowInput: { textAlign: 'right' },
   unit: { flexShrink: 0 },
   unitButton: {
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'stretch',
-    gap: 2,
+    justifyContent: 'space-between',
     minWidth: targetSize,
     marginRight: -spacing.md,
     paddingRight: spacing.sm,

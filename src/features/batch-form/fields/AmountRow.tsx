@@ -1,7 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { spacing } from '@/theme';
 import { AppPressable } from '@/ui/AppPressable';
@@ -9,14 +8,10 @@ import { AppText } from '@/ui/AppText';
 import { FieldError } from '@/ui/FieldError';
 import { Column, Row } from '@/ui/Flex';
 import { IconButton } from '@/ui/IconButton';
-import { createStylesHook, useTheme } from '@/ui/ThemeProvider';
+import { createStylesHook } from '@/ui/ThemeProvider';
 
 import { AmountField } from './AmountField';
 import { useAmountError } from './useAmountError';
-
-const NARROW_WINDOW_WIDTH = 380;
-const FIELD_WIDTHS = { narrow: 100, normal: 120 };
-const UNIT_BUTTON_WIDTH = 24;
 
 interface AmountRowProps {
   /** The name of the row's reason or ingredient; empty if that record no longer exists. */
@@ -44,11 +39,7 @@ export function AmountRow({
 }: AmountRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { textScale } = useTheme();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const error = useAmountError(amount.name);
-  const fieldWidth =
-    FIELD_WIDTHS[isNarrow ? 'narrow' : 'normal'] + (amount.onChangeUnit ? UNIT_BUTTON_WIDTH : 0);
 
   return (
     <Column gap="xs">
@@ -62,13 +53,9 @@ export function AmountRow({
             {title || placeholder}
           </AppText>
         </AppPressable>
-        <Row>
+        <Row style={styles.controls}>
           {accessory}
-          <AmountField
-            {...amount}
-            isInvalid={isInvalid || error !== undefined}
-            style={{ width: fieldWidth * textScale }}
-          />
+          <AmountField {...amount} isInvalid={isInvalid || error !== undefined} />
           <IconButton
             variant="plain"
             icon={X}
@@ -85,5 +72,6 @@ export function AmountRow({
 const useStyles = createStylesHook(({ targetSize }) => ({
   // The remove button's target extends into the card's padding.
   row: { marginRight: -spacing.md },
+  controls: { flexShrink: 1 },
   title: { flexGrow: 1, flexShrink: 1, minHeight: targetSize, justifyContent: 'center' },
 }));

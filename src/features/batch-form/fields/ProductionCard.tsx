@@ -78,7 +78,6 @@ export function ProductionCard({ sweet, onChangeSweet }: ProductionCardProps): R
             label={t('batchForm.quantity')}
             unit={unit}
             isInvalid={quantityError !== undefined}
-            style={styles.quantity}
           />
           <ScaleIngredientsChip />
         </Row>
@@ -108,5 +107,4 @@ const styles = StyleSheet.create({
     minHeight: 54,
   },
   sweetText: { flexShrink: 1 },
-  quantity: { flex: 1, minWidth: 160 },
 });

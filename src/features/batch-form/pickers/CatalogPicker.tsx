@@ -46,7 +46,7 @@ export function CatalogPicker<Item extends CatalogRecord>({
   const records = query.data ?? [];
   const matches = searchByName(records, searchText).filter((record) => !record.archived);
 
-  function renderHeader(): ReactElement | null {
+  function renderFooter(): ReactElement | null {
     const name = cleanName(searchText);
     const namedRecord = findByName(records, name);
 
@@ -81,8 +81,8 @@ export function CatalogPicker<Item extends CatalogRecord>({
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={styles.list}
-            ListHeaderComponent={renderHeader()}
-            ListHeaderComponentStyle={styles.header}
+            ListFooterComponent={renderFooter()}
+            ListFooterComponentStyle={styles.footer}
             renderItem={({ item: record, index }) => (
               <ListCardItem index={index} itemCount={matches.length}>
                 <ListRow title={formatName(record)} onPress={() => onSelect(record)} />
@@ -97,5 +97,5 @@ export function CatalogPicker<Item extends CatalogRecord>({
 
 const styles = StyleSheet.create({
   list: { paddingTop: spacing.xs, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
-  header: { paddingBottom: spacing.md },
+  footer: { paddingTop: spacing.md },
 });

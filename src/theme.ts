@@ -109,6 +109,9 @@ export const controlSizes = {
   large: { textScale: 1.25, targetSize: 60 },
 } as const;
 
+/** The limits of the system font scale and the large-controls scale together. */
+export const maxTextScales = { body: 1.6, heading: 1.3 } as const;
+
 /** Window sizes in dp. */
 export const breakpoints = {
   mediumWidth: 600,

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useWindowDimensions, type ViewStyle } from 'react-native';
 
 import type { BatchSummary } from '@/lib/types';
@@ -16,6 +16,7 @@ import { BatchRow } from './BatchRow';
 const MIN_INLINE_WIDTHS = { withWasteButton: 500, withoutWasteButton: 380 };
 
 interface BatchListProps {
+  ref?: Ref<FlashListRef<BatchSummary>>;
   batches: BatchSummary[];
   /** Content above the rows, which scrolls with them. */
   header?: ReactElement;
@@ -26,6 +27,7 @@ interface BatchListProps {
 
 /** A virtualized list of batches in one card. It fills its parent and scrolls. */
 export function BatchList({
+  ref,
   batches,
   header,
   emptyState,
@@ -34,15 +36,16 @@ export function BatchList({
 }: BatchListProps): ReactNode {
   const { isTablet: hasWasteButton } = useLayout();
   const { textScale } = useTheme();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { width: windowWidth } = useWindowDimensions();
   const { width, onLayout } = useMeasuredWidth(windowWidth);
   const minInlineWidth =
     MIN_INLINE_WIDTHS[hasWasteButton ? 'withWasteButton' : 'withoutWasteButton'];
-  const isBadgeBelow = width < minInlineWidth * textScale * fontScale;
+  const isBadgeBelow = width < minInlineWidth * textScale;
 
   return (
     <Column flex={1} onLayout={onLayout}>
       <FlashList
+        ref={ref}
         data={batches}
         keyExtractor={(batch) => batch.id}
         maintainVisibleContentPosition={{ disabled: true }}

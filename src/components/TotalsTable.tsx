@@ -34,8 +34,8 @@ type TotalsRow = Record<'unit' | (typeof COLUMNS)[number]['key'], string>;
 export function TotalsTable({ batches }: { batches: BatchSummary[] }): ReactNode {
   const { t } = useTranslation();
   const { formatPercent, formatQuantity, formatUnit } = useFormatters();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
-  const scale = useTheme().textScale * fontScale;
+  const { width: windowWidth } = useWindowDimensions();
+  const { textScale } = useTheme();
   const { width, onLayout } = useMeasuredWidth(windowWidth);
   const wasteValueTotal = sumWasteValues(batches);
 
@@ -48,10 +48,10 @@ export function TotalsTable({ batches }: { batches: BatchSummary[] }): ReactNode
   }));
 
   const columnWidths = COLUMNS.map(({ key, minWidth }) =>
-    Math.max(minWidth, ...rows.map((row) => row[key].length * DIGIT_WIDTH * scale + spacing.xs))
+    Math.max(minWidth, ...rows.map((row) => row[key].length * DIGIT_WIDTH * textScale + spacing.xs))
   );
-  const isStacked = UNIT_COLUMN_WIDTH * scale + sum(columnWidths) > width;
-  const unitStyle = { width: (UNIT_COLUMN_WIDTH + (isStacked ? spacing.md : 0)) * scale };
+  const isStacked = UNIT_COLUMN_WIDTH * textScale + sum(columnWidths) > width;
+  const unitStyle = { width: (UNIT_COLUMN_WIDTH + (isStacked ? spacing.md : 0)) * textScale };
   const cellStyles = columnWidths.map((flexBasis) =>
     isStacked ? styles.stackedCell : [styles.cell, { flexBasis }]
   );

@@ -3,7 +3,7 @@ import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import type { ColorName, TextVariant } from '@/theme';
 
-import { getMaxFontSizeMultiplier, getTextStyle } from './textStyle';
+import { getTextStyle } from './textStyle';
 import { useTheme } from './ThemeProvider';
 
 interface AppTextProps extends TextProps {
@@ -29,8 +29,8 @@ export function AppText({
 
   return (
     <Text
-      allowFontScaling={!isFixedSize}
-      maxFontSizeMultiplier={getMaxFontSizeMultiplier(variant, textScale)}
+      // `textScale` already includes the system font scale.
+      allowFontScaling={false}
       style={[
         getTextStyle(variant, isFixedSize ? 1 : textScale, children),
         { color: colors[color], textAlign: align, flexShrink: 1 },

@@ -5,7 +5,7 @@ import type { TextVariant } from '@/theme';
 
 import { useInputStyles } from './inputStyles';
 import { ScrollToInputContext } from './sheet/SheetScrollView';
-import { getMaxFontSizeMultiplier, getTextStyle } from './textStyle';
+import { getTextStyle } from './textStyle';
 import { useTheme } from './ThemeProvider';
 
 export interface InputHandle {
@@ -61,7 +61,7 @@ export function BaseInput({
       value={value}
       disableFullscreenUI
       keyboardAppearance={colorScheme}
-      maxFontSizeMultiplier={getMaxFontSizeMultiplier(variant, textScale)}
+      allowFontScaling={false}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.text}
       onFocus={(event) => {

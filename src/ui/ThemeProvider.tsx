@@ -1,13 +1,14 @@
+import clamp from 'lodash/clamp';
 import { createContext, type ReactNode, use, useEffect, useMemo, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, useColorScheme } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
 import { usePreferences } from '@/state/preferences';
-import { type Colors, type ColorScheme, controlSizes, palettes } from '@/theme';
+import { type Colors, type ColorScheme, controlSizes, maxTextScales, palettes } from '@/theme';
 
 export interface Theme {
   colorScheme: ColorScheme;
   colors: Colors;
-  /** The large-controls multiplier for text and icons. */
+  /** The multiplier for text and icons: large controls and the system font scale together. */
   textScale: number;
   /** The minimum size of a touch target, in dp. */
   targetSize: number;
@@ -40,16 +41,19 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = usePreferences(({ theme }) => (theme === 'auto' ? systemScheme : theme));
   const controlSize = usePreferences(({ largeControls }) => (largeControls ? 'large' : 'normal'));
+  const { targetSize, textScale: controlScale } = controlSizes[controlSize];
+  const textScale = clamp(controlScale * useWindowDimensions().fontScale, 1, maxTextScales.body);
   const isMotionReduced = useIsMotionReduced();
 
   const theme = useMemo<Theme>(
     () => ({
       colorScheme,
       colors: palettes[colorScheme],
-      ...controlSizes[controlSize],
+      textScale,
+      targetSize,
       isMotionReduced,
     }),
-    [colorScheme, controlSize, isMotionReduced]
+    [colorScheme, textScale, targetSize, isMotionReduced]
   );
 
   return <ThemeContext value={theme}>{children}</ThemeContext>;

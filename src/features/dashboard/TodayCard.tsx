@@ -28,8 +28,8 @@ export function TodayCard({
   const { t } = useTranslation();
   const { formatPercent, formatUnit } = useFormatters();
   const { textScale } = useTheme();
-  const { height, fontScale } = useWindowDimensions();
-  const isButtonFirst = height < MIN_HEIGHT_FOR_TABLE_FIRST * textScale * fontScale;
+  const { height } = useWindowDimensions();
+  const isButtonFirst = height < MIN_HEIGHT_FOR_TABLE_FIRST * textScale;
 
   // The headline uses the sparkline's unit whenever today has a batch in it.
   const hasTrendUnit = batches.some((batch) => batch.unit === trend?.unit);

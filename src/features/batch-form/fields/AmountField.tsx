@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useFormatters } from '@/hooks/useFormatters';
 import { spacing } from '@/theme';
@@ -40,7 +40,6 @@ export function AmountField({
   const inputStyles = useInputStyles();
   const styles = useStyles();
   const { textScale } = useTheme();
-  const { fontScale } = useWindowDimensions();
   const { control } = useFormContext<BatchFormValues>();
   const { ref, value, onChange } = useController({ control, name }).field;
   const { hasKeypad, isKeypadTarget, handleFocus } = useKeypadField({ name, label, unit });
@@ -66,7 +65,7 @@ export function AmountField({
         inputStyles.box,
         (isFocused || isKeypadTarget) && inputStyles.focusedBox,
         isInvalid && inputStyles.invalidBox,
-        isLarge ? styles.largeBox : { width: rowWidth * textScale * fontScale, flexShrink: 1 },
+        isLarge ? styles.largeBox : { width: rowWidth * textScale, flexShrink: 1 },
       ]}
     >
       <BaseInput

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ShareDayButton } from '@/components/daily-summary/ShareDayButton';
 import { TotalsTable } from '@/components/TotalsTable';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { BatchSummary, LocalDate } from '@/lib/types';
@@ -31,6 +32,7 @@ export function DaySummary({ date, batches }: DaySummaryProps): ReactNode {
             {formatDate(date, 'longWeekdayDate')}
           </AppText>
         </Column>
+        {hasBatches && <ShareDayButton date={date} />}
         {hasBatches && (
           <IconButton
             icon={Plus}

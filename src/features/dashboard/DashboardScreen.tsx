@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ShareDayButton } from '@/components/daily-summary/ShareDayButton';
 import { QueryResult } from '@/components/QueryResult';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -27,7 +28,11 @@ export function DashboardScreen(): ReactNode {
     batchCount > 0 ? `${date} · ${t('common.batchCount', { count: batchCount })}` : date;
 
   return (
-    <Screen title={t('common.tabs.today')} status={status}>
+    <Screen
+      title={t('common.tabs.today')}
+      status={status}
+      actions={batchCount > 0 && <ShareDayButton date={today} isLabelVisible={!isCompact} />}
+    >
       <QueryResult query={query}>
         {(dashboard) =>
           dashboard.hasSweets ? <DashboardContent {...dashboard} /> : <FirstLaunch />

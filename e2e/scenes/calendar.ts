@@ -4,8 +4,13 @@ import type { TFunction } from 'i18next';
 import { pressButton, setFault } from '../fixtures';
 import type { Scene } from './scene';
 
-const waitForDay = (page: Page, t: TFunction) =>
-  page.getByRole('button', { name: t('common.logBatch') }).waitFor();
+/** A loaded day has either a Share button or the empty state's Log batch button. */
+function waitForDay(page: Page, t: TFunction) {
+  const getButton = (name: string) => page.getByRole('button', { name, exact: true });
+  return getButton(t('reports.shareDay'))
+    .or(getButton(t('common.logBatch')))
+    .waitFor();
+}
 
 export const CALENDAR_SCENES: Scene[] = [
   { name: 'calendar', kind: 'screen', route: '/calendar', prepare: waitForDay },

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -7,6 +8,7 @@ import { QueryResult } from '@/components/QueryResult';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getElapsedMonthRange } from '@/lib/months';
+import type { BatchSummary } from '@/lib/types';
 import { Column, Row } from '@/ui/Flex';
 import { Screen, screenContentStyles } from '@/ui/Screen';
 import { useLayout } from '@/ui/useLayout';
@@ -21,7 +23,14 @@ export function CalendarScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { hasTwoPanes } = useLayout();
-  const selection = useSelectedDate();
+  const singlePaneRef = useRef<FlashListRef<BatchSummary>>(null);
+  // Rotation remounts the month card, so the state of its picker is kept here.
+  const [pickerYear, setPickerYear] = useState<number | null>(null);
+
+  const selection = useSelectedDate(() => {
+    setPickerYear(null);
+    singlePaneRef.current?.scrollToTop();
+  });
   const { selectedDate, today } = selection;
 
   const monthRange = getElapsedMonthRange(selectedDate, today);
@@ -31,13 +40,19 @@ export function CalendarScreen(): ReactNode {
   const month = query.isSuccess ? query.data : undefined;
   const batches = month?.days[selectedDate]?.batches ?? [];
 
-  const statusKey = monthRange.endDate === today ? 'batchesThisMonth' : 'batchesInMonth';
-  const monthName = formatDate(selectedDate, 'month');
+  const statusKey = monthRange.endDate === today ? 'batchesThisMonth' : 'batchesPastMonth';
   const status = month
-    ? t(`calendar.${statusKey}`, { count: month.batchCount, month: monthName })
+    ? t(`calendar.${statusKey}`, { count: month.batchCount })
     : formatDate(selectedDate, 'monthYear');
 
-  const monthCard = <MonthCard selection={selection} days={month?.days ?? {}} />;
+  const monthCard = (
+    <MonthCard
+      selection={selection}
+      days={month?.days ?? {}}
+      pickerYear={pickerYear}
+      onPickerYearChange={setPickerYear}
+    />
+  );
   const daySummary = <DaySummary date={selectedDate} batches={batches} />;
   const emptyState = (
     <QueryResult query={query}>{() => <EmptyDay date={selectedDate} today={today} />}</QueryResult>

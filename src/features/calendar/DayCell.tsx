@@ -1,5 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 import compact from 'lodash/compact';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -8,7 +9,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import type { LocalDate } from '@/lib/types';
 import { isAboveTarget } from '@/lib/yield';
 import { usePreferences } from '@/state/preferences';
-import { borderWidths, radii, spacing } from '@/theme';
+import { borderWidths, radii, typography } from '@/theme';
 import { AppPressable } from '@/ui/AppPressable';
 import { AppText } from '@/ui/AppText';
 import { Row } from '@/ui/Flex';
@@ -16,12 +17,14 @@ import { createStylesHook, useTheme } from '@/ui/ThemeProvider';
 import { useLayout } from '@/ui/useLayout';
 
 import type { CalendarDay } from './loadCalendarMonth';
-import { TargetMark } from './TargetMark';
 import type { DateSelection } from './useSelectedDate';
 
 /** A cell's share of the window height. With one pane, the grid leaves room for the day's totals. */
 const HEIGHT_RATIOS = { onePane: 0.056, twoPanes: 0.1 };
+
+/** These sizes ignore the text scale, because the width of a cell does too. */
 const DOT_SIZE = 6;
+const WARNING_SIZES = { phone: 12, tablet: 16 };
 
 interface DayCellProps {
   date: LocalDate;
@@ -30,12 +33,13 @@ interface DayCellProps {
   selection: DateSelection;
 }
 
+/** A day's number and batch count. Its dot is a warning sign if any unit is above the target. */
 export function DayCell({ date, day, selection }: DayCellProps): ReactNode {
   const { t } = useTranslation();
   const { formatCount, formatDate } = useFormatters();
   const { hasTwoPanes, isTablet } = useLayout();
   const { height: windowHeight } = useWindowDimensions();
-  const { targetSize } = useTheme();
+  const { colors, targetSize } = useTheme();
   const styles = useStyles();
   const wasteTarget = usePreferences((preferences) => preferences.wasteTarget);
 
@@ -52,6 +56,7 @@ export function DayCell({ date, day, selection }: DayCellProps): ReactNode {
   ]).join(', ');
 
   const textColor = isSelected ? 'onPrimary' : 'text';
+  const markColor = exceedsTarget && !isSelected ? 'onWasteContainer' : textColor;
   const heightRatio = hasTwoPanes ? HEIGHT_RATIOS.twoPanes : HEIGHT_RATIOS.onePane;
 
   return (
@@ -67,6 +72,7 @@ export function DayCell({ date, day, selection }: DayCellProps): ReactNode {
         styles.cell,
         { minHeight: Math.max(targetSize, Math.round(windowHeight * heightRatio)) },
         day && styles.withBatches,
+        exceedsTarget && styles.aboveTarget,
         isToday && styles.today,
         isSelected && styles.selected,
       ]}
@@ -78,17 +84,24 @@ export function DayCell({ date, day, selection }: DayCellProps): ReactNode {
       >
         {formatCount(parseISO(date).getDate())}
       </AppText>
-      <Row style={styles.batchCount}>
+      <Row style={styles.mark}>
+        {exceedsTarget && (
+          <TriangleAlert
+            aria-hidden
+            size={isTablet ? WARNING_SIZES.tablet : WARNING_SIZES.phone}
+            color={colors[markColor]}
+            strokeWidth={2.8}
+          />
+        )}
+        {day && !exceedsTarget && (
+          <View style={[styles.dot, { backgroundColor: colors[markColor] }]} />
+        )}
         {day && (
-          <>
-            <View style={[styles.dot, isSelected && styles.selectedDot]} />
-            <AppText variant="labelSmall" color={textColor} isFixedSize={!isTablet}>
-              {formatCount(day.batches.length)}
-            </AppText>
-          </>
+          <AppText variant="labelSmall" color={markColor} isFixedSize={!isTablet}>
+            {formatCount(day.batches.length)}
+          </AppText>
         )}
       </Row>
-      {exceedsTarget && <TargetMark style={styles.targetMark} />}
     </AppPressable>
   );
 }
@@ -103,15 +116,14 @@ const useStyles = createStylesHook(({ colors, textScale }) => ({
     borderColor: colors.surface,
   },
   withBatches: { backgroundColor: colors.primaryContainer, borderColor: colors.primaryContainer },
+  aboveTarget: { backgroundColor: colors.wasteContainer, borderColor: colors.wasteContainer },
   today: { borderColor: colors.text },
   selected: { backgroundColor: colors.primary, borderColor: colors.outline },
-  batchCount: { gap: 2, minHeight: 18 * textScale },
-  dot: {
-    width: DOT_SIZE,
-    height: DOT_SIZE,
-    borderRadius: radii.pill,
-    backgroundColor: colors.text,
+  // A three-digit count needs the width of the border too.
+  mark: {
+    gap: 2,
+    minHeight: typography.labelSmall.lineHeight * textScale,
+    marginHorizontal: -2 * borderWidths.outline,
   },
-  selectedDot: { backgroundColor: colors.onPrimary },
-  targetMark: { position: 'absolute', top: -spacing.sm + 2, right: -spacing.sm + 2 },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: radii.pill },
 }));

@@ -10,36 +10,34 @@ import type { BatchSummary, LocalDate } from '@/lib/types';
 import { AppText } from '@/ui/AppText';
 import { Column, Row } from '@/ui/Flex';
 import { IconButton } from '@/ui/IconButton';
-import { useTheme } from '@/ui/ThemeProvider';
 
 interface DaySummaryProps {
   date: LocalDate;
   batches: BatchSummary[];
 }
 
-/** The heading of a day, with its actions and totals if it has batches. */
+/** The heading of a day with its actions, and its totals if it has batches. */
 export function DaySummary({ date, batches }: DaySummaryProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-  const { targetSize } = useTheme();
+  const dateText = useFormatters().formatDate(date, 'longWeekdayDate');
+  // The no-break space makes a long heading wrap after the weekday.
+  const heading = dateText.replace(/(\d) /, '$1\u00a0');
   const hasBatches = batches.length > 0;
 
   return (
     <Column gap="md">
-      <Row gap="md" style={{ minHeight: targetSize }}>
+      <Row gap="md">
         <Column flex={1}>
           <AppText role="heading" variant="titleSmall">
-            {formatDate(date, 'longWeekdayDate')}
+            {heading}
           </AppText>
         </Column>
         {hasBatches && <ShareDayButton date={date} />}
-        {hasBatches && (
-          <IconButton
-            icon={Plus}
-            label={t('common.logBatch')}
-            onPress={() => router.navigate(`/batch/new?date=${date}`)}
-          />
-        )}
+        <IconButton
+          icon={Plus}
+          label={t('calendar.logBatchOn', { date: dateText })}
+          onPress={() => router.navigate(`/batch/new?date=${date}`)}
+        />
       </Row>
       {hasBatches && <TotalsTable batches={batches} />}
     </Column>

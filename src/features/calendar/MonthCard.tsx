@@ -1,5 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { type ReactNode, useCallback, useState } from 'react';
+import { parseISO } from 'date-fns/parseISO';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -16,42 +16,50 @@ import type { CalendarDays } from './loadCalendarMonth';
 import { MonthGrid } from './MonthGrid';
 import { MonthPicker } from './MonthPicker';
 import { PeriodHeader } from './PeriodHeader';
-import { TargetLegend } from './TargetMark';
+import { TargetLegend } from './TargetLegend';
 import type { DateSelection } from './useSelectedDate';
 
 interface MonthCardProps {
   selection: DateSelection;
   days: CalendarDays;
+  /** The year that the month picker shows; `null` while the picker is closed. */
+  pickerYear: number | null;
+  onPickerYearChange: (year: number | null) => void;
 }
 
-/** The month of the selected day, or in its place the picker for another month. */
-export function MonthCard({ selection, days }: MonthCardProps): ReactNode {
+/** The month of the selected day, or the picker for another month. */
+export function MonthCard({
+  selection,
+  days,
+  pickerYear,
+  onPickerYearChange,
+}: MonthCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const wasteTarget = usePreferences((preferences) => preferences.wasteTarget);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   const { today, selectedDate, selectDate } = selection;
   const selectedMonth = getMonthStart(selectedDate);
   const currentMonth = getMonthStart(today);
   const isPastMonth = selectedMonth < currentMonth;
 
-  // A link from another tab must show its day, not a picker that was left open.
-  useFocusEffect(useCallback(() => () => setIsPickerOpen(false), []));
-
   function selectMonth(month: LocalDate): void {
-    selectDate(month === currentMonth ? today : month);
-    setIsPickerOpen(false);
+    if (month !== selectedMonth) {
+      selectDate(month === currentMonth ? today : month);
+    }
+    onPickerYearChange(null);
   }
 
-  if (isPickerOpen) {
+  if (pickerYear !== null) {
     return (
       <Card style={styles.card}>
         <MonthPicker
+          year={pickerYear}
           selectedMonth={selectedMonth}
           currentMonth={currentMonth}
+          onYearChange={onPickerYearChange}
           onSelect={selectMonth}
-          onClose={() => setIsPickerOpen(false)}
+          onClose={() => onPickerYearChange(null)}
         />
       </Card>
     );
@@ -64,7 +72,7 @@ export function MonthCard({ selection, days }: MonthCardProps): ReactNode {
         title={formatDate(selectedDate, 'monthYear')}
         hasNext={isPastMonth}
         onStep={(monthCount) => selectDate(addMonthsToDate(selectedDate, monthCount))}
-        onTitlePress={() => setIsPickerOpen(true)}
+        onTitlePress={() => onPickerYearChange(parseISO(selectedDate).getFullYear())}
       />
       <MonthGrid selection={selection} days={days} />
       {(wasteTarget !== null || isPastMonth) && (

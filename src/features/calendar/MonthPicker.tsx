@@ -1,7 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 import chunk from 'lodash/chunk';
 import times from 'lodash/times';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -19,21 +19,24 @@ const COLUMN_COUNT = 3;
 
 /** Each month is given as its first day. */
 interface MonthPickerProps {
+  year: number;
   selectedMonth: LocalDate;
   currentMonth: LocalDate;
+  onYearChange: (year: number) => void;
   onSelect: (month: LocalDate) => void;
   onClose: () => void;
 }
 
 export function MonthPicker({
+  year,
   selectedMonth,
   currentMonth,
+  onYearChange,
   onSelect,
   onClose,
 }: MonthPickerProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const [year, setYear] = useState(parseISO(selectedMonth).getFullYear());
   const months = times(MONTHS_PER_YEAR, (monthIndex) => toLocalDate(new Date(year, monthIndex)));
 
   return (
@@ -42,7 +45,7 @@ export function MonthPicker({
         period="year"
         title={String(year)}
         hasNext={year < parseISO(currentMonth).getFullYear()}
-        onStep={(yearCount) => setYear(year + yearCount)}
+        onStep={(yearCount) => onYearChange(year + yearCount)}
         onTitlePress={onClose}
       />
       <Column role="radiogroup" aria-label={t('calendar.months')} gap="sm">
@@ -57,7 +60,7 @@ export function MonthPicker({
                 accessibilityLabel={formatDate(month, 'monthYear')}
                 tone={month === selectedMonth ? 'selected' : 'neutral'}
                 disabled={month > currentMonth}
-                onPress={() => (month === selectedMonth ? onClose() : onSelect(month))}
+                onPress={() => onSelect(month)}
                 style={styles.month}
               />
             ))}

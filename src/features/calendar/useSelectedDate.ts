@@ -1,5 +1,5 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { isLocalDate } from '@/lib/dates';
@@ -14,16 +14,23 @@ export interface DateSelection {
   selectDate: (date: LocalDate) => void;
 }
 
+function resolveDate(date: unknown, today: LocalDate): LocalDate {
+  return isLocalDate(date) && date < today ? date : today;
+}
+
 /**
  * Keeps the selected day in the route's `date` parameter. A missing, invalid or future parameter
- * selects today, and so does the start of a new day.
+ * selects today, and so does the start of a new day. `onExternalChange` is called when a link or
+ * a new day changes the selection, and not when `selectDate` does.
  */
-export function useSelectedDate(): DateSelection {
+export function useSelectedDate(onExternalChange: () => void): DateSelection {
   const today = useCurrentDate();
-  const { date } = useLocalSearchParams<CalendarParams>();
+  const selectedDate = resolveDate(useLocalSearchParams<CalendarParams>().date, today);
   // `router.setParams` targets the focused route, which at midnight can be another tab or a sheet.
   const navigation = useNavigation<{ setParams: (params: CalendarParams) => void }>();
   const previousTodayRef = useRef(today);
+  const expectedDateRef = useRef(selectedDate);
+  const notifyExternalChange = useEffectEvent(onExternalChange);
 
   useEffect(() => {
     if (previousTodayRef.current !== today) {
@@ -32,9 +39,17 @@ export function useSelectedDate(): DateSelection {
     }
   }, [navigation, today]);
 
-  return {
-    today,
-    selectedDate: isLocalDate(date) && date < today ? date : today,
-    selectDate: (nextDate) => navigation.setParams({ date: nextDate < today ? nextDate : today }),
-  };
+  useEffect(() => {
+    if (expectedDateRef.current !== selectedDate) {
+      expectedDateRef.current = selectedDate;
+      notifyExternalChange();
+    }
+  }, [selectedDate]);
+
+  function selectDate(date: LocalDate): void {
+    expectedDateRef.current = resolveDate(date, today);
+    navigation.setParams({ date: expectedDateRef.current });
+  }
+
+  return { today, selectedDate, selectDate };
 }

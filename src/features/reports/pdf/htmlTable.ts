@@ -8,7 +8,7 @@ export interface TableColumn<Row> {
   formatCell: (row: Row) => string;
 }
 
-/** A labelled line of small text across the whole width of a row. */
+/** Labelled small text under the cells of a row. */
 export interface RowDetail {
   label: string;
   text: string;
@@ -25,8 +25,12 @@ export function renderText(tagName: string, className: string, text: string): st
   return `<${tagName} class="${className}">${escape(text)}</${tagName}>`;
 }
 
-function renderDetail({ label, text }: RowDetail): string {
-  return `<td class="detail">${renderText('span', 'label', `${label}:`)} ${escape(text)}</td>`;
+function renderDetailsCell(details: RowDetail[] = []): string {
+  const items = details.map(
+    ({ label, text }) =>
+      `<span class="detail">${renderText('span', 'label', `${label}:`)} ${escape(text)}</span>`
+  );
+  return items.length === 0 ? '' : `<td class="details">${items.join(' ')}</td>`;
 }
 
 /** The title is part of the table's header, so it repeats on each page with the headings. */
@@ -40,8 +44,8 @@ export function renderTable<Row>({ title, subtitle = '', columns, rows }: Table<
     const cells = columns.map((column) =>
       renderText('td', column.className, column.formatCell(row))
     );
-    const details = row.details?.map(renderDetail) ?? [];
-    return `<tr class="${row.isTotal ? 'total' : 'item'}">${[...cells, ...details].join('')}</tr>`;
+    const className = row.isTotal ? 'total' : 'item';
+    return `<tr class="${className}">${cells.join('')}${renderDetailsCell(row.details)}</tr>`;
   });
 
   return `<table>

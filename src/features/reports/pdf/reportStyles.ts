@@ -57,7 +57,8 @@ th, td { display: block; text-align: left; }
 .amount { width: 14%; }
 .percent { width: 10%; }
 .money { width: 14%; }
-.detail { width: 100%; padding-left: 10%; font-size: 7.5pt; color: ${colors.textSecondary}; }
+.details { width: 100%; padding-left: 10%; font-size: 7.5pt; color: ${colors.textSecondary}; }
+.detail { display: inline-block; margin-right: 7pt; }
 .label { ${declareFont('bold')} }
 
 .caption { justify-content: space-between; border-bottom: 1.5pt solid ${colors.primary}; }

@@ -1,0 +1,34 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+import { listClippedTexts } from './clippedText';
+import { test } from './fixtures';
+import { SCENES } from './scenes';
+import { openScene } from './scenes/scene';
+
+const SMALL_PHONE = { width: 360, height: 640 };
+
+for (const scene of SCENES.filter(
+  ({ kind }) => kind === 'screen' || process.env.CHECK_ALL_STATES
+)) {
+  test.describe(scene.name, () => {
+    test('has no serious or critical axe finding', async ({ page }) => {
+      await openScene(page, scene);
+
+      const { violations } = await new AxeBuilder({ page }).analyze();
+
+      const findings = violations
+        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+        .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+      expect(findings).toEqual([]);
+    });
+
+    test('clips no Hindi text at 360 dp with large controls', async ({ page }) => {
+      await page.setViewportSize(SMALL_PHONE);
+
+      await openScene(page, scene, { language: 'hi', largeControls: true });
+
+      expect(await listClippedTexts(page)).toEqual([]);
+    });
+  });
+}

@@ -62,6 +62,7 @@ const SCHEMA = `
   CREATE INDEX batch_by_date ON batch (produced_date, produced_at);
   CREATE INDEX batch_by_sweet ON batch (sweet_id, produced_date, produced_at);
   CREATE INDEX batch_by_sweet_and_unit ON batch (sweet_id, unit, produced_date, produced_at);
+  CREATE INDEX batch_by_updated_at ON batch (updated_at);
 
   CREATE TABLE batch_ingredient (
     id TEXT PRIMARY KEY,

@@ -1,0 +1,112 @@
+import mapValues from 'lodash/mapValues';
+
+import { countAllBatches, readAllBatches, setLastExportAt } from '@/db/backup/exportQueries';
+import type { Database } from '@/db/database';
+import { throwIfAborted } from '@/lib/abort';
+import { toLocalDate } from '@/lib/dates';
+import type { Batch, Timestamp } from '@/lib/types';
+import type { FileService, SharingService, SqlReader } from '@/services/types';
+
+import type { RecordCounts } from './file/format';
+import { serializeBackup } from './file/serializeBackup';
+import { type BackupStorage, operationMutex, type OperationOptions } from './operation';
+import { getShop } from './shop';
+
+export interface ExportedFile {
+  fileName: string;
+  uri: string;
+  exportedAt: Timestamp;
+  recordCounts: RecordCounts;
+}
+
+/** An unreadable photo is exported as missing, because it must not prevent the backup. */
+async function readPhotoBase64(files: FileService, fileName: string): Promise<string | null> {
+  try {
+    return await files.readBase64('photos', fileName);
+  } catch (error) {
+    console.warn(`Failed to read photo ${fileName}`, error);
+    return null;
+  }
+}
+
+async function* readBatchPages(
+  reader: SqlReader,
+  batchCount: number,
+  { signal, onProgress }: OperationOptions
+): AsyncGenerator<Batch[]> {
+  let readCount = 0;
+  for await (const batches of readAllBatches(reader)) {
+    throwIfAborted(signal);
+    yield batches;
+    readCount += batches.length;
+    onProgress(readCount / batchCount);
+  }
+}
+
+async function* encodeUtf8(parts: AsyncIterable<string>): AsyncGenerator<Uint8Array> {
+  const encoder = new TextEncoder();
+  for await (const part of parts) {
+    yield encoder.encode(part);
+  }
+}
+
+async function writeBackupFile(
+  reader: SqlReader,
+  files: FileService,
+  options: OperationOptions
+): Promise<ExportedFile> {
+  const fileName = `batch-log-${toLocalDate(options.now)}.json`;
+  const exportedAt = options.now.toISOString();
+  const { catalog, settings } = await getShop(reader);
+  const batchCount = await countAllBatches(reader);
+
+  const parts = serializeBackup({
+    catalog,
+    settings,
+    exportedAt,
+    batchPages: readBatchPages(reader, batchCount, options),
+    readPhotoBase64: (photoFileName) => readPhotoBase64(files, photoFileName),
+  });
+  try {
+    await files.writeFile('exports', fileName, encodeUtf8(parts));
+  } catch (error) {
+    await files.deleteFile('exports', fileName);
+    throw error;
+  }
+
+  const recordCounts = { ...mapValues(catalog, (records) => records.length), batches: batchCount };
+  return { fileName, uri: files.getUri('exports', fileName), exportedAt, recordCounts };
+}
+
+/** Writes the backup file to the cache. Writes to the database wait, so the file is consistent. */
+export function exportBackup(
+  { database, files }: BackupStorage,
+  options: OperationOptions
+): Promise<ExportedFile> {
+  return operationMutex.runExclusive(() =>
+    database.runExclusive((connection) => writeBackupFile(connection, files, options))
+  );
+}
+
+/**
+ * Opens the share sheet for `file` and records the export. Returns false if sharing is unavailable:
+ * a file that stays in the cache protects nothing, so it is not recorded.
+ */
+export async function shareBackup(
+  database: Database,
+  sharing: SharingService,
+  file: ExportedFile
+): Promise<boolean> {
+  const result = await sharing
+    .shareFile(file.uri, 'application/json')
+    .catch((error) => console.warn(`Failed to share ${file.fileName}`, error));
+  if (result !== 'opened') {
+    return false;
+  }
+
+  // The file is already shared. Without the record, the reminder only appears earlier.
+  await database
+    .runTransaction((connection) => setLastExportAt(connection, file.exportedAt))
+    .catch((error) => console.warn('Failed to record lastExportAt', error));
+  return true;
+}

@@ -2,6 +2,7 @@ import { subDays } from 'date-fns/subDays';
 import chunk from 'lodash/chunk';
 import rangeRight from 'lodash/rangeRight';
 
+import { setLastExportAt } from '@/db/backup/exportQueries';
 import { insertBatchRows } from '@/db/batchRows';
 import type { Database } from '@/db/database';
 import { saveIngredient } from '@/db/ingredients';
@@ -17,6 +18,7 @@ import { createRandom } from './random';
 import { listRecipes, type Recipe } from './recipes';
 
 const DAYS_PER_INSERT = 25;
+const DAYS_SINCE_EXPORT = 3;
 
 /** Writes the photo of `recipe` to the photo directory as `fileName`. */
 type PhotoWriter = (recipe: Recipe, fileName: string) => Promise<void>;
@@ -75,6 +77,10 @@ export async function seedShop(
         generateDayBatches(dataset, catalog, daysAgo, now)
       );
       await insertBatchRows(connection, batches);
+    }
+
+    if (dataset.dayCount > DAYS_SINCE_EXPORT) {
+      await setLastExportAt(connection, subDays(now, DAYS_SINCE_EXPORT).toISOString());
     }
   });
 

@@ -10,6 +10,7 @@ import { useLayout } from '@/ui/useLayout';
 
 import { DraftNotices } from './DraftNotices';
 import { EmptyDayCard } from './EmptyDayCard';
+import { ExportReminder } from './ExportReminder';
 import { FrequentSweets } from './FrequentSweets';
 import type { DashboardData } from './loadDashboard';
 import { TodayCard } from './TodayCard';
@@ -32,6 +33,7 @@ export function DashboardContent({
       ) : (
         <EmptyDayCard trend={trend} />
       )}
+      <ExportReminder />
     </>
   );
   const tiles = frequentSweets.length > 0 && <FrequentSweets latestBatches={frequentSweets} />;

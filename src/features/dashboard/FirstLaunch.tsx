@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { LanguagePicker } from '@/components/LanguagePicker';
+import { usePickBackupFile } from '@/hooks/usePickBackupFile';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
@@ -20,6 +21,7 @@ import { DraftNotices } from './DraftNotices';
 export function FirstLaunch(): ReactNode {
   const { t } = useTranslation();
   const { hasTwoPanes, isTablet } = useLayout();
+  const pickBackupFile = usePickBackupFile();
 
   return (
     <ScrollView
@@ -32,6 +34,11 @@ export function FirstLaunch(): ReactNode {
               icon={Plus}
               label={t('common.addSweet')}
               onPress={() => router.navigate('/sweet/new')}
+            />
+            <Button
+              variant="secondary"
+              label={t('backup.restoreBackup')}
+              onPress={pickBackupFile}
             />
           </EmptyState>
         </Card>

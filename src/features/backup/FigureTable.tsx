@@ -1,0 +1,58 @@
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/theme';
+import { AppText } from '@/ui/AppText';
+import { Card } from '@/ui/Card';
+import { Divider } from '@/ui/Divider';
+import { Column, Row } from '@/ui/Flex';
+
+interface FigureTableProps {
+  headings: string[];
+  /** Each row has one figure per heading. */
+  rows: { label: string; figures: string[] }[];
+}
+
+export function FigureTable({ headings, rows }: FigureTableProps): ReactNode {
+  return (
+    <Card style={styles.card}>
+      <Row aria-hidden gap="xs" align="flex-end">
+        <Column style={styles.label} />
+        {headings.map((heading) => (
+          <AppText key={heading} variant="labelSmall" color="textSecondary" style={styles.cell}>
+            {heading}
+          </AppText>
+        ))}
+      </Row>
+      {rows.map(({ label, figures }) => {
+        const spokenFigures = figures.map((figure, index) => `${headings[index]} ${figure}`);
+        return (
+          <Fragment key={label}>
+            <Divider />
+            <Row
+              accessible
+              role="group"
+              aria-label={`${label}: ${spokenFigures.join(', ')}`}
+              gap="xs"
+            >
+              <AppText variant="labelMedium" style={styles.label}>
+                {label}
+              </AppText>
+              {figures.map((figure, index) => (
+                <AppText key={headings[index]} variant="figureSmall" style={styles.cell}>
+                  {figure}
+                </AppText>
+              ))}
+            </Row>
+          </Fragment>
+        );
+      })}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingVertical: spacing.md },
+  label: { flexGrow: 0, flexShrink: 0, flexBasis: '34%' },
+  cell: { flexGrow: 1, flexBasis: 0, textAlign: 'right' },
+});

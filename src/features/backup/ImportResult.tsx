@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { COLLECTIONS } from '@/backup/file/format';
+import type { ImportInput } from '@/backup/import/importBackup';
+import type { ImportSummary, Rename } from '@/backup/import/types';
+import { useFormatters } from '@/hooks/useFormatters';
+import { AppText } from '@/ui/AppText';
+import { Card } from '@/ui/Card';
+import { Column } from '@/ui/Flex';
+
+import { FigureTable } from './FigureTable';
+import { OutcomeCard } from './OutcomeCard';
+import { hasRecords } from './recordCounts';
+
+const MAX_LISTED_RENAME_COUNT = 20;
+
+const COLLECTION_KEYS = {
+  sweets: 'common.tabs.sweets',
+  ingredients: 'common.ingredients',
+  wasteReasons: 'common.wasteReasons',
+  batches: 'common.batches',
+} as const;
+
+function RenamesCard({ renames }: { renames: Rename[] }): ReactNode {
+  const { t } = useTranslation();
+  const unlistedCount = renames.length - MAX_LISTED_RENAME_COUNT;
+
+  return (
+    <Card title={t('backup.summary.renamed', { count: renames.length })}>
+      <AppText color="textSecondary">{t('backup.summary.renamedCause')}</AppText>
+      <Column gap="xs">
+        {renames.slice(0, MAX_LISTED_RENAME_COUNT).map(({ id, originalName, name }) => (
+          <AppText key={id} variant="labelMedium">
+            {t('backup.summary.rename', { originalName, name })}
+          </AppText>
+        ))}
+        {unlistedCount > 0 && (
+          <AppText>{t('backup.summary.moreRenames', { count: unlistedCount })}</AppText>
+        )}
+      </Column>
+    </Card>
+  );
+}
+
+interface ImportResultProps {
+  kind: ImportInput['kind'];
+  summary: ImportSummary;
+}
+
+export function ImportResult({ kind, summary }: ImportResultProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatCount } = useFormatters();
+  const columns = hasRecords(summary.removed)
+    ? (['added', 'updated', 'removed'] as const)
+    : (['added', 'updated'] as const);
+
+  return (
+    <>
+      <OutcomeCard tone="success" title={t(`backup.${kind}.done`)} message={t('backup.undoHint')} />
+      <FigureTable
+        headings={columns.map((column) => t(`backup.summary.${column}`))}
+        rows={COLLECTIONS.map((collection) => ({
+          label: t(COLLECTION_KEYS[collection]),
+          figures: columns.map((column) => formatCount(summary[column][collection])),
+        }))}
+      />
+      {summary.renames.length > 0 && <RenamesCard renames={summary.renames} />}
+    </>
+  );
+}

@@ -17,6 +17,8 @@ const LABEL_HEIGHT = typography.labelSmall.lineHeight;
 export const PLOT_PADDING = { top: LABEL_HEIGHT / 2, bottom: LABEL_HEIGHT / 2, left: 0, right: 0 };
 /** The ticks of the y axis as shares of its maximum, from the top. */
 const TICK_RATIOS = [1, 0.5, 0];
+/** Fits `9,000` and `100%`, so the columns of stacked charts usually line up. */
+const MIN_VALUE_AXIS_WIDTH = 44;
 
 function AxisLabel({ children }: { children: string }): ReactNode {
   return (
@@ -90,7 +92,7 @@ export const DayAxis = memo(function DayAxis({
 });
 
 const styles = StyleSheet.create({
-  values: { minWidth: spacing.xxxl, paddingRight: spacing.sm },
+  values: { minWidth: MIN_VALUE_AXIS_WIDTH, paddingRight: spacing.sm },
   days: { height: LABEL_HEIGHT + spacing.xs },
   day: {
     position: 'absolute',

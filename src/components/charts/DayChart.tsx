@@ -16,9 +16,9 @@ import { DayAxis, GridLines, PLOT_PADDING, ValueAxis } from './ChartAxes';
 import type { PlotFrame } from './chartGeometry';
 import { useChartViewport } from './ChartViewport';
 import { DayColumn } from './DayColumn';
-import { createDayDragGesture } from './dayDragGesture';
 import { DayHighlight } from './DayHighlight';
 import { DayTooltip } from './DayTooltip';
+import { useDayGestures } from './useDayGestures';
 import type { DaySelection } from './useDaySelection';
 
 const PLOT_HEIGHT = 156;
@@ -48,7 +48,7 @@ interface DayChartProps extends ChartProps {
 export function DayChart({
   days,
   unit,
-  selection: { selectedDay, setSelectedDay, highlightIndex },
+  selection: { selectedDay, selectDay, highlightIndex },
   onViewDay,
   title,
   legend,
@@ -71,29 +71,19 @@ export function DayChart({
     width: chart.width + 2 * TOOLTIP_OVERFLOW,
   };
 
-  const showTooltip = useCallback(
-    (index: number) => {
-      const day = days[index];
+  const handleChange = useCallback(
+    (index: number | null) => {
       playHaptic('selection');
       measureViewport();
-      setSelectedDay(day ? { index, date: day.date, chartId } : null);
+      selectDay(index === null ? null : { index, chartId });
     },
-    [chartId, days, measureViewport, setSelectedDay]
+    [chartId, measureViewport, selectDay]
   );
-  const selectDay = useCallback(
-    (index: number) => {
-      highlightIndex.set(index);
-      showTooltip(index);
-    },
-    [highlightIndex, showTooltip]
-  );
-  const deselectDay = useCallback(() => setSelectedDay(null), [setSelectedDay]);
-
-  const dragGesture = createDayDragGesture({
+  const { dragGesture, handlePress } = useDayGestures({
     columnWidth,
     dayCount: days.length,
     highlightIndex,
-    onSelect: showTooltip,
+    onChange: handleChange,
   });
 
   return (
@@ -125,8 +115,7 @@ export function DayChart({
                   unit={unit}
                   hasTooltip={day === tooltipDay}
                   formatDayValues={formatDayValues}
-                  onSelect={selectDay}
-                  onDeselect={deselectDay}
+                  onPress={handlePress}
                   onViewDay={onViewDay}
                 />
               ))}
@@ -139,7 +128,7 @@ export function DayChart({
                 bounds={tooltipBounds}
                 viewport={viewport}
                 onViewDay={onViewDay}
-                onClose={deselectDay}
+                onClose={() => selectDay(null)}
               />
             )}
           </View>

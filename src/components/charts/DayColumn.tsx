@@ -13,8 +13,8 @@ interface DayColumnProps {
   unit: BatchUnit;
   hasTooltip: boolean;
   formatDayValues: (day: DayTotals) => string;
-  onSelect: (index: number) => void;
-  onDeselect: () => void;
+  /** Receives `index`, or `null` if the press closes the tooltip. */
+  onPress: (index: number | null) => void;
   onViewDay: (date: LocalDate) => void;
 }
 
@@ -25,8 +25,7 @@ export const DayColumn = memo(function DayColumn({
   unit,
   hasTooltip,
   formatDayValues,
-  onSelect,
-  onDeselect,
+  onPress,
   onViewDay,
 }: DayColumnProps): ReactNode {
   const { t } = useTranslation();
@@ -44,7 +43,7 @@ export const DayColumn = memo(function DayColumn({
       // The tooltip follows the last column in focus order, so its action is offered here too.
       accessibilityActions={[{ name: 'viewDay', label: t('insights.chart.viewDay') }]}
       onAccessibilityAction={() => onViewDay(day.date)}
-      onPress={() => (hasTooltip ? onDeselect() : onSelect(index))}
+      onPress={() => onPress(hasTooltip ? null : index)}
       style={styles.column}
     />
   );

@@ -3,7 +3,7 @@ import clamp from 'lodash/clamp';
 import { spacing } from '@/theme';
 import type { VerticalSpan } from '@/ui/sheet/scrollOffset';
 
-const STEP_MULTIPLIERS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8];
+const STEP_MULTIPLIERS = [1, 1.2, 1.5, 2, 2.5, 3, 4, 5, 6, 8];
 /** The width of a two-digit day label with a gap on both sides, in dp. */
 export const DAY_LABEL_WIDTH = 26;
 const TOOLTIP_GAP = spacing.xs;

@@ -27,6 +27,7 @@ export function FilterBar({ filters, period, isCondensed, onChange }: FilterBarP
   const { formatUnit } = useFormatters();
   const [isUnitListOpen, setIsUnitListOpen] = useState(false);
   const selectedUnit = selectUnitSummary(period, filters.unit)?.unit;
+  const hasUnitChoice = period.units.length > 1;
 
   const rangeChips = (
     <ChipGroup
@@ -65,7 +66,7 @@ export function FilterBar({ filters, period, isCondensed, onChange }: FilterBarP
     <Column gap="sm">
       <Row gap="sm" align="flex-start">
         <Column flex={1}>{rangeChips}</Column>
-        {selectedUnit && (
+        {selectedUnit && hasUnitChoice ? (
           <Chip
             label={formatUnit(selectedUnit)}
             accessibilityLabel={`${t('common.unit')}: ${formatUnit(selectedUnit)}`}
@@ -73,9 +74,11 @@ export function FilterBar({ filters, period, isCondensed, onChange }: FilterBarP
             trailingIcon={isUnitListOpen ? ChevronUp : ChevronDown}
             onPress={() => setIsUnitListOpen(!isUnitListOpen)}
           />
+        ) : (
+          unitChips
         )}
       </Row>
-      {isUnitListOpen && unitChips}
+      {hasUnitChoice && isUnitListOpen && unitChips}
     </Column>
   );
 }

@@ -22,7 +22,7 @@ import { EmptyPeriod } from './EmptyPeriod';
 import { InsightsCharts } from './InsightsCharts';
 import type { InsightsData } from './model/loadInsights';
 import { filterByUnit, selectUnitSummary } from './model/period';
-import { TwoPanes } from './TwoPanes';
+import { Panes } from './Panes';
 
 interface InsightsContentProps {
   insights: InsightsData;
@@ -58,20 +58,6 @@ export function InsightsContent({
   const [topSweet] = sweetTotals;
   const [topReason] = summary.reasonTotals;
 
-  const overview = (
-    <>
-      {filterBar}
-      <SummaryCard summary={summary}>
-        {!hasTwoPanes && topSweet && topReason && (
-          <WasteSources
-            sweetName={topSweet.sweetName}
-            reasonName={formatNameById(insights.reasons, topReason.reasonId)}
-          />
-        )}
-      </SummaryCard>
-      <InsightsCharts hasProductionChart summary={summary} />
-    </>
-  );
   const breakdowns = (
     <Columns
       isSideBySide={!isCompact && !hasTwoPanes}
@@ -95,16 +81,25 @@ export function InsightsContent({
     />
   );
 
-  return hasTwoPanes ? (
-    <TwoPanes overview={overview}>
-      <ScrollView contentContainerStyle={screenContentStyles.rightPane}>{breakdowns}</ScrollView>
-    </TwoPanes>
-  ) : (
-    <ScrollView contentContainerStyle={screenContentStyles.singlePane}>
-      <Column gap="md">
-        {overview}
-        {breakdowns}
-      </Column>
-    </ScrollView>
+  return (
+    <Panes sideContent={hasTwoPanes && breakdowns}>
+      <ScrollView
+        contentContainerStyle={screenContentStyles[hasTwoPanes ? 'leftPane' : 'singlePane']}
+      >
+        <Column gap="md">
+          {filterBar}
+          <SummaryCard summary={summary}>
+            {!hasTwoPanes && topSweet && topReason && (
+              <WasteSources
+                sweetName={topSweet.sweetName}
+                reasonName={formatNameById(insights.reasons, topReason.reasonId)}
+              />
+            )}
+          </SummaryCard>
+          <InsightsCharts hasProductionChart summary={summary} />
+          {!hasTwoPanes && breakdowns}
+        </Column>
+      </ScrollView>
+    </Panes>
   );
 }

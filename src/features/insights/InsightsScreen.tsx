@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { ChartViewport } from '@/components/charts/ChartViewport';
 import { QueryResult } from '@/components/QueryResult';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -60,13 +59,11 @@ export function InsightsScreen(): ReactNode {
     <Screen title={t('common.tabs.insights')} status={rangeLabel} actions={actions}>
       <QueryResult query={query}>
         {(insights) => (
-          <ChartViewport>
-            <InsightsContent
-              insights={insights}
-              preferredUnit={filters.unit}
-              filterBar={!hasHeaderFilters && filterBar}
-            />
-          </ChartViewport>
+          <InsightsContent
+            insights={insights}
+            preferredUnit={filters.unit}
+            filterBar={!hasHeaderFilters && filterBar}
+          />
         )}
       </QueryResult>
     </Screen>

@@ -19,7 +19,7 @@ import { EmptyPeriod } from './EmptyPeriod';
 import { InsightsCharts } from './InsightsCharts';
 import type { SweetAnalysis } from './model/loadSweetAnalysis';
 import { filterByUnit, selectUnitSummary } from './model/period';
-import { TwoPanes } from './TwoPanes';
+import { Panes } from './Panes';
 
 interface SweetAnalysisContentProps {
   analysis: SweetAnalysis;
@@ -46,40 +46,41 @@ export function SweetAnalysisContent({
   const batches = filterByUnit(analysis.batches, summary.unit);
   const wasteValue = sumWasteValues(batches);
 
-  const overview = (
-    <>
-      {filterBar}
-      <SummaryCard summary={summary} />
-      <InsightsCharts summary={summary} />
+  const costCards = (
+    <Column gap="md">
       {wasteValue && (
         <Card>
           <WasteValueSummary total={wasteValue} />
         </Card>
       )}
-    </>
-  );
-  const header = (
-    <Column gap="md">
-      {!hasTwoPanes && overview}
-      <ReasonsCard summary={summary} reasons={analysis.reasons} />
       <IngredientRatiosCard
         ratios={analysis.ratiosByUnit[summary.unit] ?? []}
         unit={summary.unit}
         ingredients={analysis.ingredients}
       />
+    </Column>
+  );
+  const header = (
+    <Column gap="md">
+      {filterBar}
+      <SummaryCard summary={summary} />
+      <InsightsCharts summary={summary} />
+      <ReasonsCard summary={summary} reasons={analysis.reasons} />
+      {!hasTwoPanes && costCards}
       <AppText role="heading" variant="titleSmall">
         {t('common.batchCount', { count: batches.length })}
       </AppText>
     </Column>
   );
-  const batchList = (
-    <BatchList
-      batches={batches}
-      header={header}
-      formatRowTitle={(batch) => formatDate(batch.producedDate, 'shortWeekdayDate')}
-      contentContainerStyle={screenContentStyles[hasTwoPanes ? 'rightPane' : 'singlePane']}
-    />
-  );
 
-  return hasTwoPanes ? <TwoPanes overview={overview}>{batchList}</TwoPanes> : batchList;
+  return (
+    <Panes sideContent={hasTwoPanes && costCards}>
+      <BatchList
+        batches={batches}
+        header={header}
+        formatRowTitle={(batch) => formatDate(batch.producedDate, 'shortWeekdayDate')}
+        contentContainerStyle={screenContentStyles[hasTwoPanes ? 'leftPane' : 'singlePane']}
+      />
+    </Panes>
+  );
 }

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChartViewport } from '@/components/charts/ChartViewport';
 import { RecordLoader } from '@/components/RecordLoader';
 import { SweetPhoto } from '@/components/SweetPhoto';
 import { useCloseRoute } from '@/hooks/useCloseRoute';
@@ -51,20 +50,18 @@ export function SweetAnalysisScreen({ sweetId, initialUnit }: SweetAnalysisScree
           leading={<SweetPhoto name={analysis.sweet.name} photoUri={analysis.sweet.photoUri} />}
           onClose={closeRoute}
         >
-          <ChartViewport>
-            <SweetAnalysisContent
-              analysis={analysis}
-              preferredUnit={filters.unit}
-              filterBar={
-                <FilterBar
-                  filters={filters}
-                  period={analysis.period}
-                  isCondensed={!isTablet}
-                  onChange={setFilters}
-                />
-              }
-            />
-          </ChartViewport>
+          <SweetAnalysisContent
+            analysis={analysis}
+            preferredUnit={filters.unit}
+            filterBar={
+              <FilterBar
+                filters={filters}
+                period={analysis.period}
+                isCondensed={!isTablet}
+                onChange={setFilters}
+              />
+            }
+          />
         </Sheet>
       )}
     </RecordLoader>

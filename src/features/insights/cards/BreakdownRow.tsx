@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import type { ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 
 import { AppText } from '@/ui/AppText';
 import { Column, Row } from '@/ui/Flex';
 import { useTheme } from '@/ui/ThemeProvider';
 
 /** With less width than this for the text, the figures move under it. */
-const MIN_TEXT_WIDTH = 104;
+const MIN_TEXT_WIDTH = 100;
 
 interface BreakdownRowProps extends Pick<ViewProps, 'accessible'> {
   title: string;
@@ -33,7 +33,11 @@ export function BreakdownRow({
           </AppText>
         )}
       </Column>
-      <Row gap="sm">{children}</Row>
+      <Row gap="sm" wrap style={styles.figures}>
+        {children}
+      </Row>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ figures: { maxWidth: '100%' } });

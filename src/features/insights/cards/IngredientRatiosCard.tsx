@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/hooks/useFormatters';
 import { convertToDisplayAmount } from '@/lib/ingredientTotals';
+import { THOUSANDTHS_PER_UNIT } from '@/lib/quantity';
 import type { Ingredient } from '@/lib/types';
 import type { BatchUnit } from '@/lib/units';
 import { Figure } from '@/ui/Figure';
@@ -49,13 +50,14 @@ export function IngredientRatiosCard({
   ingredients,
 }: IngredientRatiosCardProps): ReactNode {
   const { t } = useTranslation();
-  const { formatAmount, formatNameById } = useFormatters();
+  const { formatAmount, formatNameById, formatUnit } = useFormatters();
+  const quantity = REFERENCE_QUANTITIES[unit];
+  const amount =
+    quantity === THOUSANDTHS_PER_UNIT ? formatUnit(unit) : formatAmount(quantity, unit);
 
   return (
     <BreakdownCard
-      title={t('insights.analysis.ratiosTitle', {
-        amount: formatAmount(REFERENCE_QUANTITIES[unit], unit),
-      })}
+      title={t('insights.analysis.ratiosTitle', { amount })}
       caption={ratios.length > 0 ? t('insights.analysis.ratiosCaption') : undefined}
       emptyMessage={t('insights.noIngredients')}
     >

@@ -1,6 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { useWasteStatus } from '@/components/WasteBadge';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -8,12 +9,15 @@ import { AppText } from '@/ui/AppText';
 import { Badge } from '@/ui/Badge';
 import { Card } from '@/ui/Card';
 import { LabeledFigure } from '@/ui/Figure';
-import { Column, Row } from '@/ui/Flex';
+import { Row } from '@/ui/Flex';
+import { useTheme } from '@/ui/ThemeProvider';
 
 import { ChangeBadge } from './ChangeBadge';
 import type { UnitSummary } from '../model/period';
 
 const FIGURE_COLORS = { color: 'onPrimary', labelColor: 'onPrimary' } as const;
+/** With less width than this beside the percentage, the badges move under it. */
+const MIN_BADGES_WIDTH = 148;
 
 interface SummaryCardProps {
   summary: UnitSummary;
@@ -24,9 +28,12 @@ interface SummaryCardProps {
 export function SummaryCard({ summary, children }: SummaryCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatPercent, formatPoints, formatQuantity, formatUnit } = useFormatters();
+  const { textScale } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { exceedsTarget } = useWasteStatus(summary);
 
   const { wastePermille, previousWastePermille } = summary;
+  const hasComparison = wastePermille !== null && previousWastePermille !== null;
   const dayCount = summary.days.length;
   const quantities = [
     { label: t('common.produced'), quantity: summary.produced },
@@ -43,24 +50,35 @@ export function SummaryCard({ summary, children }: SummaryCardProps): ReactNode 
           label={t('insights.summary.title', { dayCount })}
           value={formatPercent(wastePermille)}
         />
-        <Column gap="xs" align="flex-end">
-          {exceedsTarget && (
-            <Badge tone="waste" icon={TriangleAlert} label={t('common.aboveTarget')} />
-          )}
-          {wastePermille !== null && previousWastePermille !== null && (
-            <Column accessible gap="xs" align="flex-end">
-              <ChangeBadge
-                change={wastePermille - previousWastePermille}
-                formatMagnitude={(magnitude) =>
-                  t('insights.summary.points', { points: formatPoints(magnitude) })
-                }
-              />
-              <AppText variant="bodySmall" color="onPrimary">
-                {t('insights.summary.comparison', { dayCount })}
-              </AppText>
-            </Column>
-          )}
-        </Column>
+        {(exceedsTarget || hasComparison) && (
+          <Row
+            gap="xs"
+            justify="flex-end"
+            wrap
+            style={{
+              flexGrow: 1,
+              flexShrink: 1,
+              flexBasis: MIN_BADGES_WIDTH * textScale * fontScale,
+            }}
+          >
+            {exceedsTarget && (
+              <Badge tone="waste" icon={TriangleAlert} label={t('common.aboveTarget')} />
+            )}
+            {hasComparison && (
+              <>
+                <ChangeBadge
+                  change={wastePermille - previousWastePermille}
+                  formatMagnitude={(magnitude) =>
+                    t('insights.summary.points', { points: formatPoints(magnitude) })
+                  }
+                />
+                <AppText variant="bodySmall" color="onPrimary">
+                  {t('insights.summary.comparison', { dayCount })}
+                </AppText>
+              </>
+            )}
+          </Row>
+        )}
       </Row>
       <Row gap="sm" justify="space-between" wrap>
         {quantities.map(({ label, quantity }) => (

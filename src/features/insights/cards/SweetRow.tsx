@@ -13,7 +13,7 @@ import { createStylesHook } from '@/ui/ThemeProvider';
 import { BreakdownRow } from './BreakdownRow';
 import type { SweetReference } from '../model/sweetRankings';
 
-const PHOTO_SIZE = 44;
+const PHOTO_SIZE = 40;
 
 interface SweetRowProps {
   sweet: SweetReference;
@@ -49,12 +49,18 @@ export function SweetRow({
           {children}
         </BreakdownRow>
       </Column>
-      <Icon icon={ChevronRight} color="textSecondary" size={18} />
+      <Icon icon={ChevronRight} color="textSecondary" size={16} />
     </AppPressable>
   );
 }
 
 const useStyles = createStylesHook(({ targetSize }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: targetSize },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: targetSize,
+    marginRight: -spacing.xs,
+  },
   photo: { width: PHOTO_SIZE, height: PHOTO_SIZE, marginRight: spacing.xs },
 }));

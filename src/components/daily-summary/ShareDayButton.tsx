@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +14,8 @@ import { showToast } from '@/ui/toast';
 import { formatDailySummary } from './formatDailySummary';
 import { loadDailySummary } from './loadDailySummary';
 
+const DOUBLE_PRESS_INTERVAL_MS = 1000;
+
 interface ShareDayButtonProps {
   date: LocalDate;
   isLabelVisible?: boolean;
@@ -25,24 +26,20 @@ export function ShareDayButton({ date, isLabelVisible = false }: ShareDayButtonP
   const { t } = useTranslation();
   const database = useDatabase();
   const { locale, sharing } = useServices();
-  // A second press can precede the render that `isPending` causes.
-  const isSharingRef = useRef(false);
+  // A lock could stay held: on iOS, `shareText` never settles if the user picks an app and cancels.
+  const lastShareTimeRef = useRef(0);
 
-  const { mutate } = useMutation({
-    async mutationFn() {
+  async function shareDay(): Promise<void> {
+    if (Math.abs(Date.now() - lastShareTimeRef.current) < DOUBLE_PRESS_INTERVAL_MS) {
+      return;
+    }
+    lastShareTimeRef.current = Date.now();
+
+    try {
       const context = createReportContext(usePreferences.getState(), locale);
       await sharing.shareText(formatDailySummary(await loadDailySummary(database, date), context));
-    },
-    onError: () => showToast(t('reports.shareDayFailed'), { tone: 'error' }),
-    onSettled: () => {
-      isSharingRef.current = false;
-    },
-  });
-
-  function shareDay(): void {
-    if (!isSharingRef.current) {
-      isSharingRef.current = true;
-      mutate();
+    } catch {
+      showToast(t('reports.shareDayFailed'), { tone: 'error' });
     }
   }
 

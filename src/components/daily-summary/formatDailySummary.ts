@@ -43,7 +43,7 @@ function formatUnitTotals({ batches }: DailySummary, context: ReportContext): st
     })
   );
 
-  return formatList(t('reports.summary.totals'), items);
+  return formatList(t('reports.totals'), items);
 }
 
 function formatSweetTotals({ batches }: DailySummary, context: ReportContext): string[] {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/ui/AppText';
 import { Chip } from '@/ui/Chip';
 import { Column, Row } from '@/ui/Flex';
+import { ProgressBar } from '@/ui/ProgressBar';
 
 import type { ReportSharing } from './useShareReport';
 import { getFileType, type ReportKind } from './writeReportFile';
@@ -24,6 +25,12 @@ export function ReportProgress({ kind, batchCount, sharing }: ReportProgressProp
     <Row gap="md">
       <Column flex={1} gap="sm">
         <AppText variant="labelMedium">{label}</AppText>
+        {fileType === 'csv' && (
+          <ProgressBar
+            label={label}
+            percent={Math.round((100 * completedBatchCount) / batchCount)}
+          />
+        )}
       </Column>
       <Chip label={t('common.cancel')} onPress={resetSharing} />
     </Row>

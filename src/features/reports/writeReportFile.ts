@@ -1,3 +1,4 @@
+import { throwIfAborted } from '@/lib/abort';
 import type { ReportContext } from '@/lib/reportContext';
 import type { DateRange, LocalDate } from '@/lib/types';
 import type { Services, SqlReader } from '@/services/types';
@@ -27,13 +28,6 @@ export function getFileType(kind: ReportKind): keyof typeof MIME_TYPES {
   return kind === 'register' ? 'pdf' : 'csv';
 }
 
-/** React Native's `AbortSignal` has no `throwIfAborted`. */
-function throwIfAborted({ signal, kind }: ReportRequest): void {
-  if (signal.aborted) {
-    throw new Error(`The request for report "${kind}" was aborted`);
-  }
-}
-
 /** Reads the printed file back, because the system gives it a random name. */
 async function* generatePdfBytes(
   reader: SqlReader,
@@ -42,7 +36,7 @@ async function* generatePdfBytes(
 ): AsyncGenerator<Uint8Array> {
   const { range, context, today } = request;
   const report = await loadProductionReport(reader, range, context.language);
-  throwIfAborted(request);
+  throwIfAborted(request.signal);
 
   const printedUri = await printing.printToPdf(renderProductionReport(report, context, today));
   try {
@@ -59,7 +53,7 @@ async function* generateCsvBytes(
   const encoder = new TextEncoder();
 
   for await (const { text, completedBatchCount } of generateCsv(reader, request, request.context)) {
-    throwIfAborted(request);
+    throwIfAborted(request.signal);
     request.onProgress(completedBatchCount);
     yield encoder.encode(text);
   }
@@ -81,7 +75,7 @@ export async function writeReportFile(
 
   try {
     await services.files.writeFile('exports', fileName, chunks);
-    throwIfAborted(request);
+    throwIfAborted(request.signal);
   } catch (error) {
     await services.files.deleteFile('exports', fileName);
     throw error;

@@ -1,7 +1,7 @@
-import { MISSING_FIGURE } from '@/lib/formatters';
+import { type Formatters, MISSING_FIGURE } from '@/lib/formatters';
 import type { ReportContext } from '@/lib/reportContext';
 import type { BatchUnit } from '@/lib/units';
-import { sumWasteValues } from '@/lib/wasteValue';
+import { sumWasteValues, type WasteValueTotal } from '@/lib/wasteValue';
 import {
   calculateUnitTotals,
   isAboveTarget,
@@ -29,6 +29,10 @@ export function buildUnitRows(batches: ReportBatch[]): (FigureRow & UnitTotals)[
   }));
 }
 
+export function formatValueTotal(total: WasteValueTotal, { formatMoney }: Formatters): string {
+  return formatMoney(total.value) + (total.unvaluedBatchCount > 0 ? PARTIAL_VALUE_MARK : '');
+}
+
 /** The yield columns, and a waste value column if any batch in `report` has a value. */
 export function createFigureColumns(
   report: ProductionReport,
@@ -52,11 +56,7 @@ export function createFigureColumns(
 
   function formatWasteValue({ batches }: FigureRow): string {
     const total = sumWasteValues(batches);
-    if (!total) {
-      return MISSING_FIGURE;
-    }
-    const mark = total.unvaluedBatchCount > 0 ? PARTIAL_VALUE_MARK : '';
-    return formatters.formatMoney(total.value) + mark;
+    return total ? formatValueTotal(total, formatters) : MISSING_FIGURE;
   }
 
   const columns: TableColumn<FigureRow>[] = [

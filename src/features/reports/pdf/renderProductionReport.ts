@@ -6,7 +6,7 @@ import type { DateRange, LocalDate } from '@/lib/types';
 import { sumWasteValues } from '@/lib/wasteValue';
 
 import { renderDayTables } from './dayTables';
-import { ABOVE_TARGET_MARK, PARTIAL_VALUE_MARK } from './figureColumns';
+import { ABOVE_TARGET_MARK, formatValueTotal, PARTIAL_VALUE_MARK } from './figureColumns';
 import { renderText } from './htmlTable';
 import type { ProductionReport } from './loadProductionReport';
 import { REPORT_STYLES } from './reportStyles';
@@ -18,18 +18,22 @@ function formatRange({ startDate, endDate }: DateRange, { t, formatters }: Repor
   return startDate === endDate ? start : t('reports.pdf.range', { start, end });
 }
 
-function renderHeader({ range, batches }: ProductionReport, context: ReportContext): string {
+function renderHeader(
+  title: string,
+  { range, batches }: ProductionReport,
+  context: ReportContext
+): string {
   const { t, formatters, shopName } = context;
   const wasteValue = sumWasteValues(batches);
   const facts = compact([
     formatRange(range, context),
     t('common.batchCount', { count: batches.length }),
-    wasteValue && t('reports.wasteValue', { value: formatters.formatMoney(wasteValue.value) }),
+    wasteValue && t('reports.wasteValue', { value: formatValueTotal(wasteValue, formatters) }),
   ]);
 
   return compact([
     shopName && renderText('p', 'shop', shopName),
-    renderText('h1', 'heading', t('reports.title')),
+    renderText('h1', 'heading', title),
     renderText('p', 'period', facts.join(' · ')),
   ]).join('');
 }
@@ -66,11 +70,14 @@ export function renderProductionReport(
 <style>${REPORT_STYLES}</style>
 </head>
 <body>
-<header>${renderHeader(report, context)}</header>
+<header>${renderHeader(t('reports.title'), report, context)}</header>
 ${renderLegend(report, context)}
 ${renderDayTables(report, context).join('\n')}
+<section>
+<header>${renderHeader(t('reports.totals'), report, context)}</header>
 ${renderTotalsTables(report, context).join('\n')}
 <footer>${renderText('p', 'note', footer)}</footer>
+</section>
 </body>
 </html>`;
 }

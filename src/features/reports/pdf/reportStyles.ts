@@ -35,14 +35,29 @@ export const REPORT_STYLES = `
 }
 
 * { box-sizing: border-box; margin: 0; padding: 0; }
-body { ${declareFont('regular')} font-synthesis: none; font-size: 8.5pt; line-height: 1.35; color: ${colors.text}; overflow-wrap: anywhere; }
+body {
+  ${declareFont('regular')}
+  font-synthesis: none;
+  font-size: 8.5pt;
+  line-height: 1.35;
+  color: ${colors.text};
+  overflow-wrap: anywhere;
+}
 :lang(hi) { line-height: 1.5; }
 
-header { padding: 10pt 14pt; border: solid ${colors.outline}; border-width: 1.2pt 3.5pt 3.5pt 1.2pt; border-radius: 12pt; }
+header {
+  padding: 10pt 14pt;
+  border: solid ${colors.outline};
+  border-width: 1.2pt 3.5pt 3.5pt 1.2pt;
+  border-radius: 12pt;
+}
 .shop { ${declareFont('bold')} font-size: 11pt; color: ${colors.onPrimaryContainer}; }
 .heading { ${declareFont('title')} font-size: 22pt; }
 .period { font-size: 10pt; }
 .note { margin-top: 4pt; font-size: 8pt; color: ${colors.textSecondary}; }
+section { padding-top: 12pt; break-inside: avoid; }
+section .heading { font-size: 16pt; }
+section tr { padding: 1pt 0; }
 footer { margin-top: 8pt; break-before: avoid; }
 
 table { width: 100%; table-layout: fixed; border-spacing: 0; margin-top: 12pt; }
@@ -52,7 +67,15 @@ th, td { display: block; text-align: left; }
 
 .time { width: 10%; }
 .name { ${declareFont('bold')} flex: 1; }
-.count, .amount, .percent, .money { ${declareFont('figure')} padding-left: 4pt; text-align: right; font-variant-numeric: tabular-nums; }
+.count, .amount, .percent, .money {
+  ${declareFont('figure')}
+  font-variant-numeric: tabular-nums;
+  word-spacing: 1pt;
+  text-align: right;
+  padding-left: 4pt;
+  min-width: min-content;
+  overflow-wrap: normal;
+}
 .count { width: 8%; }
 .amount { width: 14%; }
 .percent { width: 10%; }

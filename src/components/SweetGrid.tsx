@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Sweet } from '@/lib/types';
@@ -12,6 +11,8 @@ import { SweetTile } from './SweetTile';
 
 const CELL_PADDING = spacing.md / 2;
 const GRID_PADDING = spacing.xl - CELL_PADDING;
+const INITIAL_ROW_COUNT = 6;
+const RENDERED_VIEWPORT_COUNT = 5;
 
 interface SweetGridProps {
   sweets: Sweet[];
@@ -24,7 +25,10 @@ interface SweetGridProps {
   onSelect: (sweet: Sweet) => void;
 }
 
-/** A virtualized photo grid with as many columns as its width holds. */
+/**
+ * A virtualized photo grid with as many columns as its width holds. It is not a `FlashList`, which
+ * can throw when a search shrinks its data during a layout (Shopify/flash-list#2291).
+ */
 export function SweetGrid({
   sweets,
   minTileWidth,
@@ -41,17 +45,20 @@ export function SweetGrid({
 
   return (
     <View onLayout={onLayout} style={styles.grid}>
-      <FlashList
+      <FlatList
+        // `numColumns` cannot change on a mounted list.
+        key={columnCount}
         data={sweets}
         numColumns={columnCount}
         keyExtractor={(sweet) => sweet.id}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={RENDERED_VIEWPORT_COUNT}
         contentContainerStyle={{ paddingHorizontal: GRID_PADDING, paddingBottom }}
         ListEmptyComponent={<View style={styles.cell}>{emptyState}</View>}
         renderItem={({ item: sweet }) => (
-          <View style={styles.cell}>
+          <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
             <SweetTile
               name={sweet.name}
               photoUri={sweet.photoUri}
@@ -67,5 +74,5 @@ export function SweetGrid({
 
 const styles = StyleSheet.create({
   grid: { flex: 1 },
-  cell: { flexGrow: 1, padding: CELL_PADDING },
+  cell: { padding: CELL_PADDING },
 });

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -65,6 +65,7 @@ function DraftNotice({ draft }: { draft: Draft }): ReactNode {
 
 /** Offers back each form that was open when the app last stopped. */
 export function DraftNotices(): ReactNode {
+  const { t } = useTranslation();
   const services = useServices();
   const { data: drafts = [] } = useDatabaseQuery(DRAFTS_QUERY_KEY, listDrafts);
   const openRecordIds = useOpenDrafts(({ recordIds }) => recordIds);
@@ -73,6 +74,12 @@ export function DraftNotices(): ReactNode {
     (database) => recoverPendingPhoto(database, services),
     { isReadOnce: true }
   );
+
+  useEffect(() => {
+    if (photoRecovery.isError) {
+      showToast(t('sweets.photo.recoveryFailed'), { tone: 'error' });
+    }
+  }, [photoRecovery.isError, t]);
 
   // A draft that opens before the recovery ends would lack its photo.
   if (photoRecovery.isPending) {

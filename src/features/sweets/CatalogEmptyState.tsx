@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { spacing } from '@/theme';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
+import { useLayout } from '@/ui/useLayout';
 
 import { AddSweetButton } from './AddSweetButton';
 
@@ -23,11 +25,15 @@ export function CatalogEmptyState({
   onToggleArchived,
 }: CatalogEmptyStateProps): ReactNode {
   const { t } = useTranslation();
+  const { isTablet } = useLayout();
   const filter = showsArchived ? 'archived' : 'active';
   const cause = searchName === '' ? filter : 'search';
 
   return (
-    <Card variant={cause === 'active' ? 'tinted' : 'outlined'} style={styles.card}>
+    <Card
+      variant={cause === 'active' ? 'tinted' : 'outlined'}
+      style={[styles.card, isTablet && styles.tabletCard]}
+    >
       <EmptyState
         size={cause === 'active' ? 'large' : 'small'}
         title={t(`sweets.empty.${cause}.title`)}
@@ -48,4 +54,5 @@ export function CatalogEmptyState({
 
 const styles = StyleSheet.create({
   card: { alignSelf: 'center', width: '100%', maxWidth: 520 },
+  tabletCard: { marginTop: spacing.xxxl },
 });

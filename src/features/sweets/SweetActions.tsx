@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,37 +11,41 @@ import { Icon } from '@/ui/Icon';
 import { ListCard } from '@/ui/ListCard';
 import { ListRow } from '@/ui/ListRow';
 
-import type { SaveAction } from './useSaveSweet';
-
-const ACTION_ICONS = { archive: Archive, restore: ArchiveRestore };
-
 interface SweetActionsProps {
   sweet: Sweet;
   canDelete: boolean;
   hasChanges: boolean;
-  onSubmit: (action: SaveAction) => void;
+  onArchive: () => void;
   onDelete: () => void;
 }
 
-/** The actions on a stored sweet, other than Save. */
+/** The actions on a stored sweet, other than Save and Restore. */
 export function SweetActions({
   sweet,
   canDelete,
   hasChanges,
-  onSubmit,
+  onArchive,
   onDelete,
 }: SweetActionsProps): ReactNode {
   const { t } = useTranslation();
-  const action = sweet.archived ? 'restore' : 'archive';
 
   return (
     <ListCard>
       <ListRow
-        title={hasChanges ? t(`sweets.${action}.withChanges`) : t(`common.${action}`)}
-        subtitle={t(`sweets.${action}.hint`)}
-        leading={<Icon icon={ACTION_ICONS[action]} size={22} />}
-        onPress={() => onSubmit(action)}
+        title={t('insights.analysis.title')}
+        subtitle={t('sweets.analysisHint')}
+        leading={<Icon icon={ChartColumn} size={22} />}
+        trailing={<Icon icon={ChevronRight} color="textSecondary" />}
+        onPress={() => router.navigate(`/sweet/${sweet.id}/analysis`)}
       />
+      {!sweet.archived && (
+        <ListRow
+          title={hasChanges ? t('sweets.archive.withChanges') : t('common.archive')}
+          subtitle={t('sweets.archive.hint')}
+          leading={<Icon icon={Archive} size={22} />}
+          onPress={onArchive}
+        />
+      )}
       {canDelete && (
         <ListRow
           title={t('common.delete')}

@@ -44,6 +44,7 @@ export function SweetCatalog({ sweets }: { sweets: Sweet[] }): ReactNode {
 
   const matches = searchByName(sweets, searchText);
   const visibleSweets = matches.filter((sweet) => sweet.archived === showsArchived);
+  const hasFilters = sweets.length > 0 || searchText !== '' || showsArchived;
   const hasFloatingButton = isCompact && visibleSweets.length > 0;
 
   function toggleArchived(): void {
@@ -57,23 +58,25 @@ export function SweetCatalog({ sweets }: { sweets: Sweet[] }): ReactNode {
 
   return (
     <Column flex={1}>
-      <Row gap="sm" wrap style={styles.filters}>
-        <Column flex={1} style={{ minWidth: MIN_SEARCH_WIDTH * textScale }}>
-          <SearchField
-            label={t('common.searchSweets')}
-            value={searchText}
-            onChangeText={setSearchText}
+      {hasFilters && (
+        <Row gap="sm" wrap style={styles.filters}>
+          <Column flex={1} style={{ minWidth: MIN_SEARCH_WIDTH * textScale }}>
+            <SearchField
+              label={t('common.searchSweets')}
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+          </Column>
+          <Chip
+            role="switch"
+            aria-checked={showsArchived}
+            icon={Archive}
+            label={t('common.archived')}
+            tone={showsArchived ? 'selected' : 'neutral'}
+            onPress={toggleArchived}
           />
-        </Column>
-        <Chip
-          role="switch"
-          aria-checked={showsArchived}
-          icon={Archive}
-          label={t('common.archived')}
-          tone={showsArchived ? 'selected' : 'neutral'}
-          onPress={toggleArchived}
-        />
-      </Row>
+        </Row>
+      )}
       <SweetGrid
         sweets={visibleSweets}
         minTileWidth={MIN_TILE_WIDTHS[isTablet ? 'tablet' : 'phone']}

@@ -5,22 +5,21 @@ import { useTranslation } from 'react-i18next';
 
 import { ArchivedNameNotice } from '@/components/ArchivedNameNotice';
 import { FormSheet } from '@/components/FormSheet';
-import { FormTextField } from '@/components/FormTextField';
 import { findByName } from '@/lib/names';
 import type { Sweet } from '@/lib/types';
 import { useCreatedSweet } from '@/state/createdSweet';
 import { Button } from '@/ui/Button';
-import { Card } from '@/ui/Card';
 import { Columns } from '@/ui/Columns';
 import { Notice } from '@/ui/Notice';
 import { SheetScrollView } from '@/ui/sheet/SheetScrollView';
 import { showToast } from '@/ui/toast';
 import { useLayout } from '@/ui/useLayout';
 
+import { ArchivedSweetNotice } from './ArchivedSweetNotice';
 import { BackfillDialog } from './BackfillDialog';
 import { DeleteSweetDialog } from './DeleteSweetDialog';
+import { DetailsCard } from './fields/DetailsCard';
 import { PhotoCard } from './fields/PhotoCard';
-import { UnitFields } from './fields/UnitFields';
 import type { InitialSweetForm } from './model/loadSweetForm';
 import type { SweetUsage } from './model/sweetUsage';
 import { SweetActions } from './SweetActions';
@@ -45,6 +44,7 @@ export function SweetForm({ initialForm, otherSweets, usage }: SweetFormProps): 
     usage
   );
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  // Every field is watched, because the labels of Archive and Restore depend on `hasChanges`.
   const { name = '', isPhotoPending } = useWatch({ control: form.control });
   const duplicate = findByName(otherSweets, name);
 
@@ -58,12 +58,19 @@ export function SweetForm({ initialForm, otherSweets, usage }: SweetFormProps): 
     }
   }
 
+  const duplicateNotice = duplicate?.archived && (
+    <ArchivedNameNotice
+      table="sweet"
+      record={duplicate}
+      onRestored={() => handleDuplicateRestored(duplicate)}
+    />
+  );
   const actions = storedSweet && (
     <SweetActions
       sweet={storedSweet}
       canDelete={usage.canDelete}
       hasChanges={draft.hasChanges()}
-      onSubmit={submitForm}
+      onArchive={() => submitForm('archive')}
       onDelete={() => setIsConfirmingDelete(true)}
     />
   );
@@ -80,7 +87,6 @@ export function SweetForm({ initialForm, otherSweets, usage }: SweetFormProps): 
       <FormSheet
         width="large"
         title={storedSweet ? t('sweets.editTitle') : t('common.addSweet')}
-        status={storedSweet?.archived ? t('common.archived') : undefined}
         overlay={backfillDialogProps ? <BackfillDialog {...backfillDialogProps} /> : deleteDialog}
         footer={
           <Button
@@ -102,6 +108,13 @@ export function SweetForm({ initialForm, otherSweets, usage }: SweetFormProps): 
               message={t('common.outdatedDraft.message')}
             />
           )}
+          {storedSweet?.archived && (
+            <ArchivedSweetNotice
+              name={storedSweet.name}
+              hasChanges={draft.hasChanges()}
+              onRestore={() => submitForm('restore')}
+            />
+          )}
           <Columns
             isSideBySide={!isCompact}
             first={
@@ -112,32 +125,10 @@ export function SweetForm({ initialForm, otherSweets, usage }: SweetFormProps): 
             }
             second={
               <>
-                <Card>
-                  <FormTextField
-                    control={form.control}
-                    name="name"
-                    label={t('common.name')}
-                    autoCapitalize="words"
-                    autoCorrect={false}
-                    autoFocus={initialForm.values.name === ''}
-                    returnKeyType="done"
-                  />
-                  {duplicate?.archived && (
-                    <ArchivedNameNotice
-                      table="sweet"
-                      record={duplicate}
-                      onRestored={() => handleDuplicateRestored(duplicate)}
-                    />
-                  )}
-                  <UnitFields />
-                  <FormTextField
-                    control={form.control}
-                    name="description"
-                    label={t('sweets.description')}
-                    placeholder={t('sweets.descriptionPlaceholder')}
-                    multiline
-                  />
-                </Card>
+                <DetailsCard
+                  isNameAutoFocused={initialForm.values.name === ''}
+                  nameNotice={duplicateNotice}
+                />
                 {isCompact && actions}
               </>
             }

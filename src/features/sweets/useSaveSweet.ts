@@ -22,7 +22,7 @@ const SAVE_ACTIONS = {
   restore: { archived: false, messageKey: 'sweets.restore.done' },
 } as const;
 
-export type SaveAction = keyof typeof SAVE_ACTIONS;
+type SaveAction = keyof typeof SAVE_ACTIONS;
 
 interface SaveRequest {
   sweet: SweetInput;

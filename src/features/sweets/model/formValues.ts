@@ -7,11 +7,10 @@ import { createId } from '@/lib/ids';
 import {
   type DecimalResult,
   type DecimalSeparator,
-  formatDecimalInput,
   parseDecimal,
   THOUSANDTHS_PER_UNIT,
 } from '@/lib/quantity';
-import type { Sweet } from '@/lib/types';
+import type { MinorUnits, Sweet } from '@/lib/types';
 import type { BatchUnit } from '@/lib/units';
 
 const MONEY_DECIMAL_PLACES = 2;
@@ -44,16 +43,19 @@ export function createNewValues(name: string): SweetFormValues {
   };
 }
 
+/** Formats `value` as `12` or `12.50`. */
+function formatMoneyInput(value: MinorUnits, separator: DecimalSeparator): string {
+  const decimalPlaces = value % MINOR_UNITS_PER_UNIT === 0 ? 0 : MONEY_DECIMAL_PLACES;
+  return (value / MINOR_UNITS_PER_UNIT).toFixed(decimalPlaces).replace('.', separator);
+}
+
 export function createEditValues(sweet: Sweet, separator: DecimalSeparator): SweetFormValues {
   return {
     ...createNewValues(sweet.name),
     sweetId: sweet.id,
     description: sweet.description,
     defaultUnit: sweet.defaultUnit,
-    unitValue:
-      sweet.unitValue === null
-        ? ''
-        : formatDecimalInput(sweet.unitValue * THOUSANDTHS_PER_MINOR_UNIT, separator),
+    unitValue: sweet.unitValue === null ? '' : formatMoneyInput(sweet.unitValue, separator),
     photoUri: sweet.photoUri,
   };
 }

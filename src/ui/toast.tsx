@@ -1,16 +1,17 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
+import { FadeIn, FadeInUp, FadeOut } from 'react-native-reanimated';
 import { toast, Toaster } from 'sonner-native';
 
-import { borderWidths, radii, spacing } from '@/theme';
+import { borderWidths, durationsMs, radii, spacing } from '@/theme';
 
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Row } from './Flex';
 import { playHaptic } from './haptics';
 import { Icon } from './Icon';
-import { createStylesHook } from './ThemeProvider';
+import { createStylesHook, useTheme } from './ThemeProvider';
 import { useAnnouncement } from './useAnnouncement';
 
 const TOAST_TONES = {
@@ -66,7 +67,10 @@ export function showToast(message: string, { tone = 'success', action }: ToastOp
 }
 
 export function ToastHost(): ReactNode {
-  return <Toaster position="top-center" visibleToasts={1} />;
+  const enter = (useTheme().isMotionReduced ? FadeIn : FadeInUp).duration(durationsMs.normal);
+  const exit = FadeOut.duration(durationsMs.fast);
+
+  return <Toaster position="top-center" visibleToasts={1} animation={{ enter, exit }} />;
 }
 
 const useStyles = createStylesHook(({ colors, targetSize }) => ({

@@ -10,7 +10,7 @@ import { usePreferences } from '@/state/preferences';
 
 import { PreferenceForm } from './PreferenceForm';
 
-const COMMON_SYMBOLS = [DEFAULT_CURRENCY, 'Rs', '$', '£', '€'];
+const COMMON_SYMBOLS = [DEFAULT_CURRENCY, '$', '£', '€'];
 
 export function CurrencyScreen(): ReactNode {
   const { t } = useTranslation();

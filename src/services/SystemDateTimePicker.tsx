@@ -2,7 +2,7 @@ import NativeDateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import type { DateTimePickerProps } from './types';
 
@@ -24,6 +24,10 @@ function AndroidPickerDialog({
         onClose();
       },
       onDismiss: onClose,
+      onError: (error) => {
+        console.warn(`Failed to open the picker with mode "${mode}"`, error);
+        onClose();
+      },
     });
   });
 
@@ -33,6 +37,9 @@ function AndroidPickerDialog({
 }
 
 function IosInlinePicker(props: DateTimePickerProps): ReactNode {
+  // The region puts the day first, as the app does. Any locale would override the 24-hour setting.
+  const locale = props.mode === 'date' ? `${props.language}-IN` : undefined;
+
   return (
     <NativeDateTimePicker
       accessibilityLabel={props.label}
@@ -40,12 +47,18 @@ function IosInlinePicker(props: DateTimePickerProps): ReactNode {
       mode={props.mode}
       value={props.value}
       maximumDate={props.maximumDate}
-      locale={props.language}
+      locale={locale}
       themeVariant={props.colorScheme}
       onValueChange={(_event, date) => props.onChange(date)}
+      style={styles.inlinePicker}
     />
   );
 }
 
 export const SystemDateTimePicker =
   Platform.OS === 'android' ? AndroidPickerDialog : IosInlinePicker;
+
+const styles = StyleSheet.create({
+  // The native view has a fixed width.
+  inlinePicker: { alignSelf: 'center' },
+});

@@ -2,13 +2,14 @@ import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
 
-const APPLICATION_ID = 'app.chashni';
-
 /** A development build loads its bundle from Metro, so it keeps the network permission. */
 const isDevelopmentVariant = process.env.APP_VARIANT === 'development';
 
+/** The ids differ, so installing a development build never replaces a shop's app and its data. */
+const applicationId = isDevelopmentVariant ? 'app.chashni.dev' : 'app.chashni';
+
 const config: ExpoConfig = {
-  name: 'Chashni',
+  name: isDevelopmentVariant ? 'Chashni Dev' : 'Chashni',
   slug: 'chashni',
   description: 'Batch and waste log for sweet shops',
   scheme: 'chashni',
@@ -18,8 +19,16 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   updates: { enabled: false },
+  locales: {
+    hi: {
+      ios: {
+        NSCameraUsageDescription: 'मिठाई की फ़ोटो खींचने के लिए चाशनी को कैमरा चाहिए।',
+        NSPhotoLibraryUsageDescription: 'आप जो फ़ोटो चुनेंगे, चाशनी उसे मिठाई की फ़ोटो बनाएगी।',
+      },
+    },
+  },
   ios: {
-    bundleIdentifier: APPLICATION_ID,
+    bundleIdentifier: applicationId,
     supportsTablet: true,
     infoPlist: {
       ITSAppUsesNonExemptEncryption: false,
@@ -30,7 +39,7 @@ const config: ExpoConfig = {
     },
   },
   android: {
-    package: APPLICATION_ID,
+    package: applicationId,
     allowBackup: false,
     predictiveBackGestureEnabled: false,
     blockedPermissions: isDevelopmentVariant
@@ -42,7 +51,8 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-font',
     'expo-sqlite',
-    ['expo-localization', { supportedLocales: ['en', 'hi'] }],
+    // Both languages run left to right. Android would mirror the layout on an Urdu or Arabic device.
+    ['expo-localization', { supportedLocales: ['en', 'hi'], supportsRTL: false }],
     [
       'expo-image-picker',
       {
@@ -60,6 +70,7 @@ const config: ExpoConfig = {
         dark: { backgroundColor: '#190F15' },
       },
     ],
+    './plugins/withICloudBackupExclusion',
   ],
   experiments: { typedRoutes: true },
 };

@@ -11,5 +11,5 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
-  web: { favicon: '../assets/mascot.png' },
+  web: { favicon: require.resolve('../assets/mascot.png') },
 };

@@ -3,6 +3,7 @@ import 'expo-router/testing-library';
 
 import { notifyManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import { NOW } from './builders';
 
@@ -12,6 +13,9 @@ jest.mock('react-native-keyboard-controller', () =>
 
 // The mock that expo-router installs lacks this hook, which the toast library calls.
 jest.requireMock('react-native-reanimated').useReducedMotion = () => false;
+
+// React Native's mock of `TextInput` lacks this method.
+TextInput.prototype.setSelection = jest.fn();
 
 notifyManager.setNotifyFunction((notify) => act(notify));
 

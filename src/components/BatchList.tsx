@@ -51,7 +51,7 @@ export function BatchList({
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={contentContainerStyle}
         ListHeaderComponent={header}
-        ListHeaderComponentStyle={{ paddingBottom: spacing.md }}
+        ListHeaderComponentStyle={{ paddingBottom: spacing.md, zIndex: 1 }}
         ListEmptyComponent={emptyState}
         renderItem={({ item: batch, index }) => (
           <ListCardItem index={index} itemCount={batches.length}>

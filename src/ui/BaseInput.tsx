@@ -66,6 +66,10 @@ export function BaseInput({
       cursorColor={colors.text}
       onFocus={(event) => {
         scrollToInput(inputRef.current);
+        // iOS applies `selectTextOnFocus` to a `focus` call but not to a tap.
+        if (Platform.OS === 'ios' && inputProps.selectTextOnFocus) {
+          inputRef.current?.setSelection(0, value.length);
+        }
         onFocus?.(event);
       }}
       style={[styles.input, textStyle, inputProps.multiline && { lineHeight }, style]}

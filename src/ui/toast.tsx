@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { FadeIn, FadeInUp, FadeOut } from 'react-native-reanimated';
+import { FullWindowOverlay } from 'react-native-screens';
 import { toast, Toaster } from 'sonner-native';
 
 import { borderWidths, durationsMs, radii, spacing } from '@/theme';
@@ -66,11 +67,27 @@ export function showToast(message: string, { tone = 'success', action }: ToastOp
   });
 }
 
+/** Shows toasts above iOS modals. The library's own overlay would hide the app from VoiceOver. */
+function IosToastOverlay({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
+  );
+}
+
 export function ToastHost(): ReactNode {
   const enter = (useTheme().isMotionReduced ? FadeIn : FadeInUp).duration(durationsMs.normal);
   const exit = FadeOut.duration(durationsMs.fast);
 
-  return <Toaster position="top-center" visibleToasts={1} animation={{ enter, exit }} />;
+  return (
+    <Toaster
+      position="top-center"
+      visibleToasts={1}
+      animation={{ enter, exit }}
+      ToasterOverlayWrapper={Platform.OS === 'ios' ? IosToastOverlay : undefined}
+    />
+  );
 }
 
 const useStyles = createStylesHook(({ colors, targetSize }) => ({

@@ -31,8 +31,15 @@ export function useLayout(): Layout {
   };
 }
 
-/** Returns the height of the window above the system keyboard, in dp. */
-export function useVisibleHeight(): number {
-  const { height } = useWindowDimensions();
-  return height - useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+/** iOS also reports a suppressed keyboard, and a hardware keyboard's shortcuts bar, as visible. */
+const MIN_KEYBOARD_HEIGHT = 120;
+
+/** Returns whether the on-screen keyboard is open, and the window height above it in dp. */
+export function useKeyboardLayout(): { isKeyboardVisible: boolean; visibleHeight: number } {
+  const { height: windowHeight } = useWindowDimensions();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) =>
+    isVisible && height >= MIN_KEYBOARD_HEIGHT ? height : 0
+  );
+
+  return { isKeyboardVisible: keyboardHeight > 0, visibleHeight: windowHeight - keyboardHeight };
 }

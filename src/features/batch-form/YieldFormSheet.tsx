@@ -1,25 +1,16 @@
-import ListPlus from 'lucide-react-native/icons/list-plus';
 import type { ComponentProps, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { FormSheet } from '@/components/FormSheet';
-import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/Flex';
-import { IconButton } from '@/ui/IconButton';
 import { SheetScrollView } from '@/ui/sheet/SheetScrollView';
-import { useLayout } from '@/ui/useLayout';
 
 import { AmountKeypad } from './keypad/AmountKeypad';
 import { KeypadDisplay } from './keypad/KeypadDisplay';
 import { LiveYield, type LiveYieldProps } from './LiveYield';
+import { SaveButtons, type SaveButtonsProps } from './SaveButtons';
 import { useFormLayout } from './useFormLayout';
 
-interface YieldFormSheetProps extends ComponentProps<typeof FormSheet>, LiveYieldProps {
-  isSaving: boolean;
-  onSave: () => void;
-  onSaveAndNew?: () => void;
-}
+type YieldFormSheetProps = ComponentProps<typeof FormSheet> & LiveYieldProps & SaveButtonsProps;
 
 /** The sheet of a form with waste rows. It arranges the keypad, the live figures and Save. */
 export function YieldFormSheet({
@@ -31,32 +22,9 @@ export function YieldFormSheet({
   children,
   ...sheetProps
 }: YieldFormSheetProps): ReactNode {
-  const { t } = useTranslation();
-  const { isCompact } = useLayout();
   const { hasSidePane, hasKeypadDisplay, isFooterCondensed, isKeypadVisible } = useFormLayout();
 
-  const saveAndNewProps = onSaveAndNew && {
-    label: t('batchForm.saveAndNew'),
-    disabled: isSaving,
-    onPress: onSaveAndNew,
-  };
-  const buttons = (
-    <Row gap="sm" align="stretch">
-      {saveAndNewProps &&
-        (isFooterCondensed && isCompact ? (
-          <IconButton icon={ListPlus} {...saveAndNewProps} />
-        ) : (
-          <Button grow variant="secondary" {...saveAndNewProps} />
-        ))}
-      <Button
-        grow
-        label={t('common.save')}
-        isBusy={isSaving}
-        onPress={onSave}
-        style={[styles.save, isFooterCondensed && !isCompact && styles.wideSave]}
-      />
-    </Row>
-  );
+  const buttons = <SaveButtons isSaving={isSaving} onSave={onSave} onSaveAndNew={onSaveAndNew} />;
   const figures = <LiveYield unitValue={unitValue} storedWaste={storedWaste} />;
   const keypad = isKeypadVisible && <AmountKeypad />;
   const keypadDisplay = isKeypadVisible && hasKeypadDisplay && <KeypadDisplay />;
@@ -92,8 +60,3 @@ export function YieldFormSheet({
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  save: { flexGrow: 4, flexShrink: 0 },
-  wideSave: { minWidth: 200 },
-});

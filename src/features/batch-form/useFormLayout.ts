@@ -1,10 +1,9 @@
 import { useWindowDimensions } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { breakpoints } from '@/theme';
 import { SIDE_PANE_WIDTH } from '@/ui/sheet/Sheet';
 import { useTheme } from '@/ui/ThemeProvider';
-import { useLayout, useVisibleHeight } from '@/ui/useLayout';
+import { useKeyboardLayout, useLayout } from '@/ui/useLayout';
 
 const MIN_TWO_COLUMN_WIDTH = 760;
 const MIN_KEYPAD_DISPLAY_HEIGHT = 760;
@@ -24,8 +23,7 @@ export function useFormLayout(): FormLayout {
   const { width, height } = useWindowDimensions();
   const { textScale } = useTheme();
   const { isTablet } = useLayout();
-  const visibleHeight = useVisibleHeight();
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const { isKeyboardVisible, visibleHeight } = useKeyboardLayout();
 
   const isLandscapeTablet = isTablet && width > height;
   const fieldsWidth = isLandscapeTablet ? width - SIDE_PANE_WIDTH : width;

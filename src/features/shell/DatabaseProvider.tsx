@@ -1,8 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Database } from '@/db/database';
 import { NewerSchemaError } from '@/db/errors';
 import { DatabaseContext } from '@/hooks/useDatabase';
 import { useServices } from '@/hooks/useServices';
@@ -16,17 +16,22 @@ export function DatabaseProvider({ children }: { children: ReactNode }): ReactNo
   const { t } = useTranslation();
   const services = useServices();
   const areFontsReady = useAppFonts();
-  const {
-    data: database,
-    error,
-    isPending,
-    refetch,
-  } = useQuery({
-    queryKey: ['database'],
-    queryFn: () => initializeStorage(services),
-    staleTime: 'static',
-  });
-  const isReady = areFontsReady && !isPending;
+  const [retryCount, setRetryCount] = useState(0);
+  const [openResult, setOpenResult] = useState<PromiseSettledResult<Database>>();
+  const isReady = areFontsReady && openResult !== undefined;
+
+  useEffect(() => {
+    const pendingResults = Promise.allSettled([initializeStorage(services)]);
+    void pendingResults.then(([result]) => setOpenResult(result));
+
+    return () => {
+      void pendingResults.then(async ([result]) => {
+        if (result.status === 'fulfilled') {
+          await result.value.close();
+        }
+      });
+    };
+  }, [services, retryCount]);
 
   useEffect(() => {
     if (isReady) {
@@ -34,23 +39,19 @@ export function DatabaseProvider({ children }: { children: ReactNode }): ReactNo
     }
   }, [isReady]);
 
-  useEffect(() => {
-    return () => void database?.close();
-  }, [database]);
-
   if (!isReady) {
     return null;
   }
-  if (!database) {
-    const cause = error instanceof NewerSchemaError ? 'newerDatabase' : 'openFailed';
+  if (openResult.status === 'rejected') {
+    const cause = openResult.reason instanceof NewerSchemaError ? 'newerDatabase' : 'openFailed';
     return (
       <MessageScreen
         title={t(`shell.${cause}.title`)}
         message={t(`shell.${cause}.message`)}
         actionLabel={t('common.retry')}
-        onAction={() => refetch()}
+        onAction={() => setRetryCount(retryCount + 1)}
       />
     );
   }
-  return <DatabaseContext value={database}>{children}</DatabaseContext>;
+  return <DatabaseContext value={openResult.value}>{children}</DatabaseContext>;
 }

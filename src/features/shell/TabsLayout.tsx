@@ -33,7 +33,7 @@ export function TabsLayout(): ReactNode {
             tabs={tabs.map(({ routeName, labelKey, icon }) => ({
               label: t(labelKey),
               icon,
-              onPress: () => navigation.navigate(routeName),
+              onPress: () => navigation.navigate({ name: routeName, params: {}, merge: true }),
             }))}
           />
         );

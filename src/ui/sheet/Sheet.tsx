@@ -2,14 +2,14 @@ import { useIsFocused } from 'expo-router';
 import { type ReactNode, useLayoutEffect } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { borderWidths, radii, spacing } from '@/theme';
 
 import { createStylesHook } from '../ThemeProvider';
-import { useLayout, useVisibleHeight } from '../useLayout';
+import { useKeyboardLayout, useLayout } from '../useLayout';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { useAndroidBack } from './useAndroidBack';
 import { useSheetMotion } from './useSheetMotion';
@@ -53,8 +53,8 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { isCompact, isShort } = useLayout();
   const { fadeStyle, slideStyle, dragGesture } = useSheetMotion(header.onClose);
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const hasRoomForHeader = useVisibleHeight() >= MIN_HEIGHT_WITH_HEADER || !isKeyboardVisible;
+  const { isKeyboardVisible, visibleHeight } = useKeyboardLayout();
+  const hasRoomForHeader = visibleHeight >= MIN_HEIGHT_WITH_HEADER || !isKeyboardVisible;
   const isInert = !useIsFocused() || Boolean(overlay);
 
   useAndroidBack(!isInert, header.onClose);

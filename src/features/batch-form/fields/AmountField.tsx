@@ -76,6 +76,7 @@ export function AmountField({
         keyboardType="decimal-pad"
         returnKeyType={hasKeypad ? undefined : 'done'}
         showSoftInputOnFocus={!hasKeypad}
+        disableKeyboardShortcuts={hasKeypad}
         selectTextOnFocus
         onChangeText={(text) => {
           useKeypadTarget.setState({ isTextSelected: false });

@@ -1,4 +1,5 @@
 import { useEffect, useId } from 'react';
+import { Platform } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { useLayout } from '@/ui/useLayout';
@@ -28,8 +29,9 @@ export function useKeypadField({ name, label, unit }: KeypadTarget): KeypadField
 
   function handleFocus(): void {
     useKeypadTarget.setState({ activeFieldId: fieldId, isTextSelected: true });
-    if (hasKeypad) {
-      // Android leaves the keyboard of the previous text field open.
+    // Android leaves the keyboard of the previous text field open. On iOS this call would reset
+    // the field's `showSoftInputOnFocus`.
+    if (hasKeypad && Platform.OS === 'android') {
       void KeyboardController.dismiss({ keepFocus: true });
     }
   }

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 
 import { addWasteRow, getQuantityField, insertFullBatch, openNewBatchForm } from '@test/batchForm';
 import { fillField, pressButton } from '@test/interactions';
@@ -54,6 +55,34 @@ it("uses the system's numeric keyboard on a phone", async () => {
     keyboardType: 'decimal-pad',
   });
   expect(screen.queryByLabelText('Keypad')).toBeNull();
+});
+
+describe('with a keyboard reported as visible', () => {
+  const mockKeyboard = (isVisible: boolean, height: number) =>
+    jest
+      .mocked(useKeyboardState)
+      .mockImplementation((selectState) =>
+        selectState!({ ...KeyboardController.state(), isVisible, height })
+      );
+
+  afterEach(() => mockKeyboard(false, 0));
+
+  it('keeps the keypad if the keyboard is only a shortcuts bar', async () => {
+    mockKeyboard(true, 55);
+
+    await openNewBatchForm(WINDOW_SIZES.landscapeTablet);
+
+    expect(screen.getByLabelText('Keypad')).toBeOnTheScreen();
+  });
+
+  it('hides the keypad but not Save above a full keyboard', async () => {
+    mockKeyboard(true, 400);
+
+    await openNewBatchForm(WINDOW_SIZES.landscapeTablet);
+
+    expect(screen.queryByLabelText('Keypad')).toBeNull();
+    expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
+  });
 });
 
 it('keeps the values across a rotation', async () => {

@@ -64,6 +64,7 @@ export function PhotoCard({ draft }: { draft: FormDraft }): ReactNode {
           />
         )}
       </View>
+      {failure && <PhotoFailureNotice {...failure} />}
       <Row gap="sm" wrap>
         {PHOTO_SOURCES.map(({ source, icon, labelKey }) => (
           <Button
@@ -79,7 +80,6 @@ export function PhotoCard({ draft }: { draft: FormDraft }): ReactNode {
           />
         ))}
       </Row>
-      {failure && <PhotoFailureNotice {...failure} />}
     </Card>
   );
 }

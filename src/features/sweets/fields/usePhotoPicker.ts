@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useFormContext } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { runWithoutPhotoCleanup } from '@/db/photoCleanup';
 import { PhotoResizeError, storePhoto } from '@/db/photoStorage';
@@ -28,7 +29,9 @@ export function usePhotoPicker(draft: FormDraft): PhotoPicker {
   const [failure, setFailure] = useState<PhotoFailure | null>(null);
 
   async function pickAndStorePhoto(source: PhotoSource): Promise<void> {
+    Keyboard.dismiss();
     setFailure(null);
+
     // Android may kill the app while the picker is open. The next launch then needs this draft.
     setValue('isPhotoPending', true);
     await draft.flushDraft();

@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, use, useImperativeHandle, useRef } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import type { TextVariant } from '@/theme';
 

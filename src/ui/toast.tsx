@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { FadeIn, FadeInUp, FadeOut } from 'react-native-reanimated';
 import { FullWindowOverlay } from 'react-native-screens';
 import { toast, Toaster } from 'sonner-native';

@@ -17,11 +17,10 @@ async function selectRange(page: Page, t: TFunction, dayCount: number) {
   await selectOption(page, t('insights.days', { dayCount }));
   const days = getCard(page, t('insights.chart.wasteTitle')).getByRole('button');
   await days.nth(dayCount - 1).waitFor();
-  return days;
 }
 
-async function openAnalysis(page: Page, t: TFunction, rowIndex = 0) {
-  await getCard(page, t('insights.topSweets')).getByRole('button').nth(rowIndex).click();
+async function openAnalysis(page: Page, t: TFunction) {
+  await getCard(page, t('insights.topSweets')).getByRole('button').first().click();
   await page.getByRole('dialog').waitFor();
 }
 
@@ -32,8 +31,9 @@ export const INSIGHTS_SCENES: Scene[] = [
     kind: 'screen',
     route,
     async prepare(page, t) {
-      const days = await selectRange(page, t, 30);
-      await days.nth(13).click();
+      await selectRange(page, t, 30);
+      const title = t('insights.chart.productionTitle', { unit: t('common.units.kg') });
+      await getCard(page, title).getByRole('button').nth(13).click();
     },
   },
   {

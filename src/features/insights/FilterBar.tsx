@@ -41,7 +41,7 @@ export function FilterBar({ filters, period, isCondensed, onChange }: FilterBarP
   );
   const unitChips = selectedUnit && (
     <ChipGroup
-      fill={isCondensed}
+      fill={isCondensed && hasUnitChoice}
       label={t('common.unit')}
       options={period.units.map(({ unit }) => unit)}
       value={selectedUnit}

@@ -25,7 +25,7 @@ export function InsightsScreen(): ReactNode {
   const { t } = useTranslation();
   const { textScale } = useTheme();
   const { isCompact, hasTwoPanes } = useLayout();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const today = useCurrentDate();
   const filters = useInsightsFilters();
   const rangeLabel = useRangeLabel(today, filters.dayCount);
@@ -35,7 +35,7 @@ export function InsightsScreen(): ReactNode {
     { keepsPreviousData: true }
   );
 
-  const hasHeaderFilters = width >= MIN_WIDTH_WITH_HEADER_FILTERS * textScale * fontScale;
+  const hasHeaderFilters = width >= MIN_WIDTH_WITH_HEADER_FILTERS * textScale;
   const filterBar = query.isSuccess && (
     <FilterBar
       filters={filters}

@@ -46,8 +46,9 @@ export function SweetAnalysisContent({
   const batches = filterByUnit(analysis.batches, summary.unit);
   const wasteValue = sumWasteValues(batches);
 
-  const costCards = (
+  const breakdowns = (
     <Column gap="md">
+      <ReasonsCard summary={summary} reasons={analysis.reasons} />
       {wasteValue && (
         <Card>
           <WasteValueSummary total={wasteValue} />
@@ -65,8 +66,7 @@ export function SweetAnalysisContent({
       {filterBar}
       <SummaryCard summary={summary} />
       <InsightsCharts summary={summary} />
-      <ReasonsCard summary={summary} reasons={analysis.reasons} />
-      {!hasTwoPanes && costCards}
+      {!hasTwoPanes && breakdowns}
       <AppText role="heading" variant="titleSmall">
         {t('common.batchCount', { count: batches.length })}
       </AppText>
@@ -74,7 +74,7 @@ export function SweetAnalysisContent({
   );
 
   return (
-    <Panes sideContent={hasTwoPanes && costCards}>
+    <Panes sideContent={hasTwoPanes && breakdowns}>
       <BatchList
         batches={batches}
         header={header}

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { Database } from '@/db/database';
 import { buildBatchIngredient, insertTestBatch, insertTestSweet, SUGAR } from '@test/builders';
 import { buildDayBatch, listButtonLabels, resetInsightsFilters } from '@test/insights';
-import { pressButton, pressControl } from '@test/interactions';
+import { advanceTime, fillField, pressButton, pressControl } from '@test/interactions';
 import { renderApp, WINDOW_SIZES } from '@test/renderApp';
 
 /** Mysore Pak at ₹600 a kg: one batch in the previous period, then two in kg and one in pcs. */
@@ -143,6 +143,19 @@ it('closes and opens the Calendar from "View day"', async () => {
   expect(getPathname()).toBe('/calendar');
   expect(screen.getByLabelText(/^kg: produced 60, waste 12/)).toBeOnTheScreen();
   expect(screen.queryByText(/^Yield/, { includeHiddenElements: true })).not.toBeOnTheScreen();
+});
+
+it('keeps an unsaved Sweet edit as a draft when "View day" closes it', async () => {
+  await renderApp({ seed: seedShop, route: ({ sweet }) => `/sweet/${sweet.id}` });
+  await fillField('Name', 'Ghee Mysore Pak');
+  await pressButton(/^Yield analysis/);
+  await advanceTime(1000);
+
+  await pressButton(/^Thursday 7 January/);
+  await pressButton('View day');
+  await pressControl('tab', 'Today');
+
+  expect(screen.getByText('Unfinished sweet')).toBeOnTheScreen();
 });
 
 it('shows the empty state for a sweet without batches', async () => {

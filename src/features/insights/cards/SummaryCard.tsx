@@ -1,7 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { useWasteStatus } from '@/components/WasteBadge';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -29,7 +28,6 @@ export function SummaryCard({ summary, children }: SummaryCardProps): ReactNode 
   const { t } = useTranslation();
   const { formatPercent, formatPoints, formatQuantity, formatUnit } = useFormatters();
   const { textScale } = useTheme();
-  const { fontScale } = useWindowDimensions();
   const { exceedsTarget } = useWasteStatus(summary);
 
   const { wastePermille, previousWastePermille } = summary;
@@ -58,7 +56,7 @@ export function SummaryCard({ summary, children }: SummaryCardProps): ReactNode 
             style={{
               flexGrow: 1,
               flexShrink: 1,
-              flexBasis: MIN_BADGES_WIDTH * textScale * fontScale,
+              flexBasis: MIN_BADGES_WIDTH * textScale,
             }}
           >
             {exceedsTarget && (

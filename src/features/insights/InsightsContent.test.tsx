@@ -117,6 +117,7 @@ describe('the value of the waste', () => {
   it('is absent when no batch has a value', async () => {
     await renderApp({ route, seed: insertMonthFixture });
 
+    expect(screen.getByLabelText('Waste: 121 pcs')).toBeOnTheScreen();
     expect(screen.queryByText(/₹|money|worth|value/i)).not.toBeOnTheScreen();
   });
 });
@@ -136,6 +137,7 @@ describe('the target', () => {
   it('is absent when the shop has set none', async () => {
     await renderApp({ route, seed: insertMonthFixture });
 
+    expect(screen.getByLabelText('Daily waste %')).toBeOnTheScreen();
     expect(queryTargetLines()).toEqual([]);
     expect(screen.queryByText(/target/i)).not.toBeOnTheScreen();
     expect(screen.queryByLabelText(/target/i)).not.toBeOnTheScreen();

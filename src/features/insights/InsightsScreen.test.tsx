@@ -65,6 +65,7 @@ describe('the summary', () => {
       buildDayBatch('2027-01-08', 200, 16)
     );
 
+    expect(screen.getByLabelText('Waste · 7 days: 8.0%')).toBeOnTheScreen();
     expect(screen.queryByText('from the 7 days before')).not.toBeOnTheScreen();
   });
 });

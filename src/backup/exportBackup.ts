@@ -12,6 +12,9 @@ import { serializeBackup } from './file/serializeBackup';
 import { type BackupStorage, operationMutex, type OperationOptions } from './operation';
 import { getShop } from './shop';
 
+/** In the progress, a photo counts as the number of batches that have about its size. */
+const PHOTO_WEIGHT = 300;
+
 export interface ExportedFile {
   fileName: string;
   uri: string;
@@ -31,15 +34,11 @@ async function readPhotoBase64(files: FileService, fileName: string): Promise<st
 
 async function* readBatchPages(
   reader: SqlReader,
-  batchCount: number,
-  { signal, onProgress }: OperationOptions
+  onPageRead: (batchCount: number) => void
 ): AsyncGenerator<Batch[]> {
-  let readCount = 0;
   for await (const batches of readAllBatches(reader)) {
-    throwIfAborted(signal);
+    onPageRead(batches.length);
     yield batches;
-    readCount += batches.length;
-    onProgress(readCount / batchCount);
   }
 }
 
@@ -60,12 +59,23 @@ async function writeBackupFile(
   const { catalog, settings } = await getShop(reader);
   const batchCount = await countAllBatches(reader);
 
+  const photoCount = catalog.sweets.filter((sweet) => sweet.photoUri !== null).length;
+  let completedWeight = 0;
+  function addProgress(weight: number): void {
+    throwIfAborted(options.signal);
+    completedWeight += weight;
+    options.onProgress(completedWeight / (batchCount + photoCount * PHOTO_WEIGHT));
+  }
+
   const parts = serializeBackup({
     catalog,
     settings,
     exportedAt,
-    batchPages: readBatchPages(reader, batchCount, options),
-    readPhotoBase64: (photoFileName) => readPhotoBase64(files, photoFileName),
+    batchPages: readBatchPages(reader, addProgress),
+    readPhotoBase64: (photoFileName) => {
+      addProgress(PHOTO_WEIGHT);
+      return readPhotoBase64(files, photoFileName);
+    },
   });
   try {
     await files.writeFile('exports', fileName, encodeUtf8(parts));

@@ -9,7 +9,7 @@ export type Columns = { id: string } & Record<string, SqlValue>;
 function buildBulkInsert(table: string, columnNames: string[]): string {
   return `
     INSERT INTO ${table} (${columnNames.join(', ')})
-    SELECT ${columnNames.map((_name, index) => `value ->> ${index}`).join(', ')}
+    SELECT ${columnNames.map((_name, index) => `value ->> '$[${index}]'`).join(', ')}
     FROM json_each(?)`;
 }
 

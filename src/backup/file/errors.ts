@@ -10,6 +10,7 @@ export type FileProblemCode =
   | 'fileTooLarge'
   | 'valueTooLarge'
   | 'nestingTooDeep'
+  | 'damagedRecord'
   | 'notAnObject'
   | 'missingField'
   | 'invalidValue'

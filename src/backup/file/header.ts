@@ -1,5 +1,5 @@
 // The top-level fields of a backup file.
-import { THOUSANDTHS_PER_UNIT } from '@/lib/quantity';
+import { convertToUnits, THOUSANDTHS_PER_UNIT } from '@/lib/quantity';
 import { MAX_CURRENCY_LENGTH, MAX_WASTE_TARGET } from '@/lib/shopLimits';
 import { MAX_NAME_LENGTH } from '@/lib/text';
 import type { Permille, Timestamp } from '@/lib/types';
@@ -14,7 +14,6 @@ import {
   readArray,
   readDateTime,
   readDecimal,
-  readEnum,
   readText,
 } from './fields';
 import { COLLECTIONS, FILE_SCHEMA_VERSION, FORMAT_NAME } from './format';
@@ -38,10 +37,9 @@ export function assertSupportedFormat(fields: JsonObject): void {
   if (fields.format !== FORMAT_NAME) {
     throw new BackupFileError({ code: 'wrongFormat' });
   }
-  if (typeof fields.schemaVersion === 'number' && fields.schemaVersion > FILE_SCHEMA_VERSION) {
+  if (convertToUnits(readDecimal(fields, 'schemaVersion', 0)) > FILE_SCHEMA_VERSION) {
     throw new BackupFileError({ code: 'newerVersion' });
   }
-  readEnum(fields, 'schemaVersion', [FILE_SCHEMA_VERSION]);
 }
 
 function readWasteTarget(fields: JsonObject): Permille | null {

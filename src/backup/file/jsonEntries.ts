@@ -2,11 +2,18 @@ import { JSONParser, type ParsedTokenInfo, TokenType } from '@streamparser/json'
 
 import type { ByteChunks } from '@/services/types';
 
-import { BackupFileError } from './errors';
+import { BackupFileError, type FileProblem } from './errors';
 import { type Collection, COLLECTIONS, MAX_NESTING_DEPTH, MAX_VALUE_BYTE_COUNT } from './format';
 
 /** The depth of the tokens between two records: inside the root object and a collection. */
 const COLLECTION_DEPTH = 2;
+
+const DEPTH_CHANGES: Partial<Record<TokenType, number>> = {
+  [TokenType.LEFT_BRACE]: 1,
+  [TokenType.LEFT_BRACKET]: 1,
+  [TokenType.RIGHT_BRACE]: -1,
+  [TokenType.RIGHT_BRACKET]: -1,
+};
 
 export type JsonEntry =
   /** A top-level field. The `value` of an array is always empty. */
@@ -26,6 +33,7 @@ export async function* parseJsonEntries(
   let depth = 0;
   let valueStartOffset = 0;
   let lastTopLevelString = '';
+  let recordPosition = 0;
 
   function checkValueSize(endOffset: number): void {
     if (endOffset - valueStartOffset > MAX_VALUE_BYTE_COUNT) {
@@ -33,7 +41,8 @@ export async function* parseJsonEntries(
     }
   }
 
-  function handleToken({ token, value, offset }: ParsedTokenInfo): void {
+  /** Handles a token that is outside every record, or is the first token of one. */
+  function handleOuterToken({ token, value, offset }: ParsedTokenInfo): void {
     if (depth === 0 && token !== TokenType.LEFT_BRACE) {
       throw new BackupFileError({ code: 'wrongFormat' });
     }
@@ -42,20 +51,30 @@ export async function* parseJsonEntries(
     }
     if (depth === 1 && token === TokenType.LEFT_BRACKET) {
       entries.push({ kind: 'field', name: lastTopLevelString, value: [] });
+      recordPosition = 1;
     }
-    if (depth <= COLLECTION_DEPTH) {
-      checkValueSize(offset);
-      valueStartOffset = offset;
+    if (depth === COLLECTION_DEPTH && token === TokenType.COMMA) {
+      recordPosition++;
     }
+    checkValueSize(offset);
+    valueStartOffset = offset;
+  }
 
-    if (token === TokenType.LEFT_BRACE || token === TokenType.LEFT_BRACKET) {
-      depth++;
-    } else if (token === TokenType.RIGHT_BRACE || token === TokenType.RIGHT_BRACKET) {
-      depth--;
+  function handleToken(tokenInfo: ParsedTokenInfo): void {
+    if (depth <= COLLECTION_DEPTH) {
+      handleOuterToken(tokenInfo);
     }
+    depth += DEPTH_CHANGES[tokenInfo.token] ?? 0;
     if (depth > MAX_NESTING_DEPTH) {
       throw new BackupFileError({ code: 'nestingTooDeep', limit: MAX_NESTING_DEPTH });
     }
+  }
+
+  function describeSyntaxError(): FileProblem {
+    const collection = COLLECTIONS.find((name) => name === lastTopLevelString);
+    return collection && depth >= COLLECTION_DEPTH
+      ? { code: 'damagedRecord', record: { collection, position: recordPosition } }
+      : { code: 'notJson' };
   }
 
   const parser = new JSONParser({
@@ -78,7 +97,7 @@ export async function* parseJsonEntries(
     } catch (cause) {
       throw cause instanceof BackupFileError
         ? cause
-        : new BackupFileError({ code: 'notJson' }, { cause });
+        : new BackupFileError(describeSyntaxError(), { cause });
     }
     byteCount += chunk.length;
     checkValueSize(byteCount);

@@ -76,7 +76,7 @@ describe('a file that is not a backup', () => {
     [
       'schemaVersion 0',
       buildFile({ schemaVersion: 0 }),
-      { code: 'invalidValue', field: 'schemaVersion' },
+      { code: 'outOfRange', field: 'schemaVersion' },
     ],
     [
       'no batches array',
@@ -162,6 +162,15 @@ describe('an invalid last batch', () => {
 
     return expectRefusal(buildFile({ sweets: FILE_SWEETS, batches }), {
       ...problem,
+      record: { collection: 'batches', position: 2 },
+    });
+  });
+
+  it('refuses text that is not JSON and names the record', () => {
+    const batches = [buildFileBatch(), buildFileBatch({ quantityProduced: 777 })];
+
+    return expectRefusal(buildFile({ batches }).replace('777', 'NaN'), {
+      code: 'damagedRecord',
       record: { collection: 'batches', position: 2 },
     });
   });

@@ -35,6 +35,16 @@ const REFERENCES = [
   },
 ] as const;
 
+/** An import looks rows up only by id and by batch, and every other index slows the inserts. */
+async function dropUnusedIndexes(connection: SqlConnection): Promise<void> {
+  const indexes = await connection.query<{ name: string }>(
+    `SELECT name
+     FROM sqlite_schema
+     WHERE type = 'index' AND sql IS NOT NULL AND name NOT GLOB '*_by_batch'`
+  );
+  await connection.execute(indexes.map(({ name }) => `DROP INDEX ${name};`).join(''));
+}
+
 /** Creates an empty staging database with the app's schema, runs `task` on it and closes it. */
 export async function fillStagingDatabase<Result>(
   sqlite: SqliteService,
@@ -48,6 +58,7 @@ export async function fillStagingDatabase<Result>(
       'PRAGMA foreign_keys = OFF; PRAGMA journal_mode = MEMORY; PRAGMA synchronous = OFF'
     );
     await migrateDatabase(connection);
+    await dropUnusedIndexes(connection);
     return await task(connection);
   } finally {
     await connection.close();

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import Share2 from 'lucide-react-native/icons/share-2';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactNode, useState } from 'react';
@@ -56,6 +57,7 @@ function ExportResult({ file, isShared }: { file: ExportedFile; isShared: boolea
 function ExportSheet({ onRestart }: { onRestart: () => void }): ReactNode {
   const { t } = useTranslation();
   const { sharing } = useServices();
+  const queryClient = useQueryClient();
   const closeRoute = useCloseRoute();
 
   const state = useBackupOperation(async (storage, options) => {
@@ -63,7 +65,10 @@ function ExportSheet({ onRestart }: { onRestart: () => void }): ReactNode {
     const file = await exportBackup(storage, options);
     await shareDelay;
     throwIfAborted(options.signal);
-    return { file, isShared: await shareBackup(storage.database, sharing, file) };
+
+    const isShared = await shareBackup(storage.database, sharing, file);
+    void queryClient.invalidateQueries();
+    return { file, isShared };
   });
 
   const footer =

@@ -16,7 +16,7 @@ interface FigureTableProps {
 export function FigureTable({ headings, rows }: FigureTableProps): ReactNode {
   return (
     <Card style={styles.card}>
-      <Row aria-hidden gap="xs" align="flex-end">
+      <Row aria-hidden gap="sm" align="flex-end">
         <Column style={styles.label} />
         {headings.map((heading) => (
           <AppText key={heading} variant="labelSmall" color="textSecondary" style={styles.cell}>
@@ -33,7 +33,7 @@ export function FigureTable({ headings, rows }: FigureTableProps): ReactNode {
               accessible
               role="group"
               aria-label={`${label}: ${spokenFigures.join(', ')}`}
-              gap="xs"
+              gap="sm"
             >
               <AppText variant="labelMedium" style={styles.label}>
                 {label}
@@ -53,6 +53,6 @@ export function FigureTable({ headings, rows }: FigureTableProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: spacing.md },
-  label: { flexGrow: 0, flexShrink: 0, flexBasis: '34%' },
+  label: { flexGrow: 0, flexShrink: 0, flexBasis: '33%' },
   cell: { flexGrow: 1, flexBasis: 0, textAlign: 'right' },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { COLLECTIONS } from '@/backup/file/format';
@@ -7,6 +7,7 @@ import type { ImportSummary, Rename } from '@/backup/import/types';
 import { useFormatters } from '@/hooks/useFormatters';
 import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
+import { Divider } from '@/ui/Divider';
 import { Column } from '@/ui/Flex';
 
 import { FigureTable } from './FigureTable';
@@ -29,11 +30,12 @@ function RenamesCard({ renames }: { renames: Rename[] }): ReactNode {
   return (
     <Card title={t('backup.summary.renamed', { count: renames.length })}>
       <AppText color="textSecondary">{t('backup.summary.renamedCause')}</AppText>
-      <Column gap="xs">
+      <Column gap="sm">
         {renames.slice(0, MAX_LISTED_RENAME_COUNT).map(({ id, originalName, name }) => (
-          <AppText key={id} variant="labelMedium">
-            {t('backup.summary.rename', { originalName, name })}
-          </AppText>
+          <Fragment key={id}>
+            <Divider />
+            <AppText>{t('backup.summary.rename', { originalName, name })}</AppText>
+          </Fragment>
         ))}
         {unlistedCount > 0 && (
           <AppText>{t('backup.summary.moreRenames', { count: unlistedCount })}</AppText>

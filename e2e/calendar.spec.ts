@@ -12,7 +12,7 @@ test('keeps the selected day in the URL', async ({ page }) => {
 
 test('scrolls back to the grid when Insights links to another day', async ({ page }) => {
   await openApp(page, '/calendar', { dataset: 'sample' });
-  const today = page.getByRole('radio', { name: 'Friday 8 January' });
+  const today = page.getByRole('radio', { name: 'Friday 8 January, Today, 8 batches' });
   await today.hover();
   await page.mouse.wheel(0, 600);
   await expect(today).not.toBeInViewport();

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { parseISO } from 'date-fns/parseISO';
+import noop from 'lodash/noop';
 
 import type { TestServices } from '@test/fakes/testServices';
 import { pressButton, pressButtonTwice, pressControl, waitUntilIdle } from '@test/interactions';
@@ -113,6 +114,16 @@ it('shows progress while the PDF is printed', async () => {
   await pressButton('Share PDF');
 
   expect(screen.getByText('Making the PDF…')).toBeOnTheScreen();
+});
+
+it('shows no progress behind the open share sheet', async () => {
+  const { services } = await openReport();
+  services.sharing.shareFile.mockReturnValue(new Promise(noop));
+
+  await pressButton('Share PDF');
+
+  expect(services.sharing.shareFile).toHaveBeenCalled();
+  expect(screen.queryByText('Making the PDF…')).toBeNull();
 });
 
 it.each(['Cancel', 'Close'])('shares nothing after %s is pressed during printing', async (name) => {

@@ -20,12 +20,11 @@ export interface ReportSharing {
   resetSharing: () => void;
 }
 
-const STATUSES = { idle: 'idle', success: 'idle', pending: 'writing', error: 'failed' } as const;
-
 export function useShareReport(): ReportSharing {
   const database = useDatabase();
   const services = useServices();
   const [completedBatchCount, setCompletedBatchCount] = useState(0);
+  const [isFileWritten, setIsFileWritten] = useState(false);
   const controllerRef = useRef<AbortController | null>(null);
 
   const mutation = useMutation({
@@ -38,6 +37,7 @@ export function useShareReport(): ReportSharing {
         today: toLocalDate(new Date()),
         onProgress: setCompletedBatchCount,
       });
+      setIsFileWritten(true);
       return services.sharing.shareFile(services.files.getUri('exports', fileName), mimeType);
     },
   });
@@ -51,6 +51,7 @@ export function useShareReport(): ReportSharing {
 
     controllerRef.current = new AbortController();
     setCompletedBatchCount(0);
+    setIsFileWritten(false);
     mutation.mutate(
       { ...options, signal: controllerRef.current.signal },
       {
@@ -67,10 +68,16 @@ export function useShareReport(): ReportSharing {
     mutation.reset();
   }
 
-  return {
-    status: mutation.data === 'unavailable' ? 'unavailable' : STATUSES[mutation.status],
-    completedBatchCount,
-    shareReport,
-    resetSharing,
-  };
+  function getStatus(): ReportSharing['status'] {
+    // The mutation stays pending while the share sheet is open.
+    if (mutation.isPending && !isFileWritten) {
+      return 'writing';
+    }
+    if (mutation.isError) {
+      return 'failed';
+    }
+    return mutation.data === 'unavailable' ? 'unavailable' : 'idle';
+  }
+
+  return { status: getStatus(), completedBatchCount, shareReport, resetSharing };
 }

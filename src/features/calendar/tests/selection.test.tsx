@@ -54,6 +54,16 @@ it('closes the month picker for a link to another day', async () => {
   expect(getSelectedOption()).toHaveAccessibleName('Tuesday 5 January');
 });
 
+it('keeps the selected day while another tab is open', async () => {
+  await renderApp({ route: '/calendar' });
+  await pressControl('radio', 'Tuesday 5 January');
+
+  await pressControl('tab', 'Today');
+  await pressControl('tab', 'Calendar');
+
+  expect(getSelectedOption()).toHaveAccessibleName('Tuesday 5 January');
+});
+
 it('disables future days and the next month', async () => {
   await renderApp({ route: '/calendar' });
 

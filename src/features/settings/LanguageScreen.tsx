@@ -2,6 +2,7 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useCloseRoute } from '@/hooks/useCloseRoute';
 import { useSavePreferences } from '@/hooks/useSavePreferences';
@@ -34,20 +35,22 @@ export function LanguageScreen(): ReactNode {
   return (
     <Sheet width="small" title={t('common.language')} onClose={closeRoute}>
       <SheetScrollView>
-        <ListCard>
-          {options.map(({ language, ...texts }) => (
-            <ListRow
-              key={String(language)}
-              role="radio"
-              aria-checked={language === selectedLanguage}
-              leading={
-                <Icon icon={language === selectedLanguage ? CircleCheck : Circle} size={24} />
-              }
-              onPress={() => saveMutation.mutate({ language })}
-              {...texts}
-            />
-          ))}
-        </ListCard>
+        <View role="radiogroup" aria-label={t('common.language')}>
+          <ListCard>
+            {options.map(({ language, ...texts }) => (
+              <ListRow
+                key={String(language)}
+                role="radio"
+                aria-checked={language === selectedLanguage}
+                leading={
+                  <Icon icon={language === selectedLanguage ? CircleCheck : Circle} size={24} />
+                }
+                onPress={() => saveMutation.mutate({ language })}
+                {...texts}
+              />
+            ))}
+          </ListCard>
+        </View>
       </SheetScrollView>
     </Sheet>
   );

@@ -29,7 +29,7 @@ export function CalendarScreen(): ReactNode {
 
   const selection = useSelectedDate(() => {
     setPickerYear(null);
-    singlePaneRef.current?.scrollToTop();
+    singlePaneRef.current?.scrollToOffset({ offset: 0, animated: false });
   });
   const { selectedDate, today } = selection;
 
@@ -79,6 +79,7 @@ export function CalendarScreen(): ReactNode {
         </Row>
       ) : (
         <BatchList
+          ref={singlePaneRef}
           batches={batches}
           header={
             <Column gap="lg">

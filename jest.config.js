@@ -4,7 +4,7 @@ const iosPreset = require('jest-expo/ios/jest-preset');
 // Workers inherit the time zone. Its offset is not a whole hour, which exposes UTC assumptions.
 process.env.TZ = 'Asia/Kolkata';
 
-const ESM_PACKAGES = 'uuid|victory|d3-|internmap|lucide-react-native|sonner-native|@shopify';
+const ESM_PACKAGES = 'uuid|victory|d3-|internmap|lucide-react-native|sonner-native';
 
 function createProject(displayName, preset, options) {
   const [allowlist, ...ignorePatterns] = preset.transformIgnorePatterns;

@@ -1,8 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { getChromiumLaunchOptions } from './scripts/chromium';
-
-const port = Number(process.env.PREVIEW_PORT ?? 4173);
+import { PREVIEW_URL } from './scripts/previewServer';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -16,7 +15,7 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   reporter: 'dot',
   use: {
-    baseURL: `http://127.0.0.1:${port}`,
+    baseURL: PREVIEW_URL,
     actionTimeout: 30_000,
     launchOptions: getChromiumLaunchOptions(),
     viewport: { width: 390, height: 844 },
@@ -24,9 +23,5 @@ export default defineConfig({
     locale: 'en-IN',
     timezoneId: 'Asia/Kolkata',
   },
-  webServer: {
-    command: `serve dev/dist --single --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${port}`,
-    env: { NO_UPDATE_CHECK: '1' },
-    port,
-  },
+  globalSetup: './scripts/previewServer.ts',
 });

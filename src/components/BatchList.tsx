@@ -1,6 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { useWindowDimensions, type ViewStyle } from 'react-native';
+import { FlatList, useWindowDimensions, type ViewStyle } from 'react-native';
 
 import type { BatchSummary } from '@/lib/types';
 import { spacing } from '@/theme';
@@ -15,8 +14,10 @@ import { BatchRow } from './BatchRow';
 /** The widths that a row needs to have its badge beside its text, in dp at text scale 1. */
 const MIN_INLINE_WIDTHS = { withWasteButton: 500, withoutWasteButton: 380 };
 
+const RENDERED_VIEWPORT_COUNT = 5;
+
 interface BatchListProps {
-  ref?: Ref<FlashListRef<BatchSummary>>;
+  ref?: Ref<FlatList<BatchSummary>>;
   batches: BatchSummary[];
   /** Content above the rows, which scrolls with them. */
   header?: ReactElement;
@@ -44,11 +45,11 @@ export function BatchList({
 
   return (
     <Column flex={1} onLayout={onLayout}>
-      <FlashList
+      <FlatList
         ref={ref}
         data={batches}
         keyExtractor={(batch) => batch.id}
-        maintainVisibleContentPosition={{ disabled: true }}
+        windowSize={RENDERED_VIEWPORT_COUNT}
         contentContainerStyle={contentContainerStyle}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={{ paddingBottom: spacing.md, zIndex: 1 }}

@@ -25,10 +25,7 @@ interface SweetGridProps {
   onSelect: (sweet: Sweet) => void;
 }
 
-/**
- * A virtualized photo grid with as many columns as its width holds. It is not a `FlashList`, which
- * can throw when a search shrinks its data during a layout (Shopify/flash-list#2291).
- */
+/** A virtualized photo grid with as many columns as its width holds. */
 export function SweetGrid({
   sweets,
   minTileWidth,

@@ -3,7 +3,7 @@ import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { Card } from './Card';
 import { Divider } from './Divider';
 
-/** A card with a divider between its children. For a long list use `ListCardItem` in a FlashList. */
+/** A card with a divider between its children. For a long list use `ListCardItem` in a FlatList. */
 export function ListCard({ children }: { children: ReactNode }): ReactNode {
   const rows = Children.toArray(children).filter(isValidElement);
 

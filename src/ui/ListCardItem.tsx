@@ -25,12 +25,5 @@ export function ListCardItem({ index, itemCount, children }: ListCardItemProps):
 
 const styles = StyleSheet.create({
   openTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  // The items overlap by 1 dp, because the list rounds their positions.
-  openBottom: {
-    paddingBottom: 1,
-    marginBottom: -1,
-    borderBottomWidth: 0,
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0,
-  },
+  openBottom: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
 });

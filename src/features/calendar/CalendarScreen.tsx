@@ -1,7 +1,6 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { type FlatList, ScrollView } from 'react-native';
 
 import { BatchList } from '@/components/BatchList';
 import { QueryResult } from '@/components/QueryResult';
@@ -23,7 +22,7 @@ export function CalendarScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { hasTwoPanes } = useLayout();
-  const singlePaneRef = useRef<FlashListRef<BatchSummary>>(null);
+  const singlePaneRef = useRef<FlatList<BatchSummary>>(null);
   // Rotation remounts the month card, so the state of its picker is kept here.
   const [pickerYear, setPickerYear] = useState<number | null>(null);
 

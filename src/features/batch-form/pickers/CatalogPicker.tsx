@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { ArchivedNameNotice } from '@/components/ArchivedNameNotice';
 import { useFormOverlay } from '@/components/FormSheet';
@@ -75,11 +74,10 @@ export function CatalogPicker<Item extends CatalogRecord>({
     >
       <QueryResult query={query}>
         {() => (
-          <FlashList
+          <FlatList
             data={matches}
             keyExtractor={(record) => record.id}
             keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={styles.list}
             ListFooterComponent={renderFooter()}
             ListFooterComponentStyle={styles.footer}

@@ -7,6 +7,8 @@ export interface PreviewOptions {
   dataset?: DatasetName;
   /** Added to the preferences of `dataset`. */
   preferences?: Partial<Preferences>;
+  /** The system font scale to simulate. */
+  fontScale?: number;
   /** A failure to simulate. It is read on each call, so it can change while the preview runs. */
   fault?:
     | 'openFails'

@@ -15,7 +15,10 @@ for (const scene of SCENES.filter(
     test('has no serious or critical axe finding', async ({ page }) => {
       await openScene(page, scene);
 
-      const { violations } = await new AxeBuilder({ page }).analyze();
+      // The screen under a sheet is dimmed on purpose, so only the sheet is checked.
+      const hasSheet = await page.getByRole('dialog').isVisible();
+      const selector = hasSheet ? '[role=dialog]:not([aria-hidden=true] *)' : 'html';
+      const { violations } = await new AxeBuilder({ page }).include(selector).analyze();
 
       const findings = violations
         .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -26,7 +29,15 @@ for (const scene of SCENES.filter(
     test('clips no Hindi text at 360 dp with large controls', async ({ page }) => {
       await page.setViewportSize(SMALL_PHONE);
 
-      await openScene(page, scene, { language: 'hi', largeControls: true });
+      await openScene(page, scene, { preferences: { language: 'hi', largeControls: true } });
+
+      expect(await listClippedTexts(page)).toEqual([]);
+    });
+
+    test('clips no text at 360 dp with the largest system font', async ({ page }) => {
+      await page.setViewportSize(SMALL_PHONE);
+
+      await openScene(page, scene, { fontScale: 2 });
 
       expect(await listClippedTexts(page)).toEqual([]);
     });

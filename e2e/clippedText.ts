@@ -69,7 +69,8 @@ export function listClippedTexts(page: Page): Promise<string[]> {
       );
     }
 
-    return [...document.querySelectorAll<HTMLElement>('#root [dir]:not(input, textarea)')]
+    const topLayer = [...document.querySelectorAll('#root, [role=dialog]')].at(-1)!;
+    return [...topLayer.querySelectorAll<HTMLElement>('[dir]:not(input, textarea)')]
       .filter((element) => element.checkVisibility())
       .filter(
         (element) => element.firstChild instanceof Text && isClipped(element.firstChild, element)

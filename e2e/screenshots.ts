@@ -42,7 +42,12 @@ for (const scene of SCENES.filter(({ kind }) => kind === 'screen')) {
   });
 
   test(`${scene.name} in Hindi with large controls`, async ({ page }) => {
-    await openScene(page, scene, { language: 'hi', largeControls: true });
+    await openScene(page, scene, { preferences: { language: 'hi', largeControls: true } });
     await captureSizes(page, scene.name, [SMALL_TABLET, SMALL_PHONE], '-hindi-large');
+  });
+
+  test(`${scene.name} with the largest system font`, async ({ page }) => {
+    await openScene(page, scene, { fontScale: 2 });
+    await captureSizes(page, scene.name, [SMALL_TABLET, SMALL_PHONE], '-largest-font');
   });
 }

@@ -1,14 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
 
 import type { BatchInput } from '@/db/batchMutations';
-import { useInsightsFilters } from '@/state/insightsFilters';
 
 import { buildWasteEntry } from './builders';
-
-/** Module state outlives a test, and a real launch starts without it. */
-export function resetInsightsFilters() {
-  useInsightsFilters.setState(useInsightsFilters.getInitialState());
-}
 
 /** The fields of a batch at 10 am on `date`. `produced` and `waste` (Breakage) are whole units. */
 export function buildDayBatch(date: string, produced: number, waste: number): Partial<BatchInput> {

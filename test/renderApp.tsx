@@ -6,6 +6,7 @@ import { type Database, MAIN_DATABASE_NAME, openDatabase } from '@/db/database';
 import { ServicesContext } from '@/hooks/useServices';
 import { DEFAULT_PREFERENCES } from '@/lib/preferences';
 import type { Services, SqlConnection } from '@/services/types';
+import { useInsightsFilters } from '@/state/insightsFilters';
 import { usePreferences } from '@/state/preferences';
 
 import { createTestServices, type TestServices } from './fakes/testServices';
@@ -61,6 +62,7 @@ export async function renderApp<Seeded>({
 
   // Module state outlives a test, and a real launch starts without it.
   toast.dismiss();
+  useInsightsFilters.setState(useInsightsFilters.getInitialState());
   usePreferences.setState(DEFAULT_PREFERENCES);
   setWindowSize(windowSize);
 

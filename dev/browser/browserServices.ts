@@ -47,6 +47,12 @@ export function createBrowserServices(namespace: string): Services {
     },
     // A page cannot create a PDF file, so the result is the HTML itself.
     printing: { printToPdf: async (html) => createTextUri(html, 'text/html') },
+    display: {
+      getFontScale: () => globalThis.previewOptions?.fontScale ?? 1,
+      setSystemTheme(theme) {
+        document.documentElement.style.colorScheme = theme === 'auto' ? 'light dark' : theme;
+      },
+    },
     locale: getDeviceLocale(),
     DateTimePicker: BrowserDateTimePicker,
   });

@@ -1,44 +1,25 @@
 import type { Preferences } from '@/lib/preferences';
 
 export interface Dataset {
-  seed: number;
   sweetCount: number;
   dayCount: number;
   batchesPerDay: number;
   /** Varies the number of batches per day and closes the shop on some days. */
-  isIrregular: boolean;
+  isIrregular?: boolean;
   /** Adds a 60-character name, a missing photo, a seven-digit total and a fully wasted batch. */
   hasExtremeRecords?: boolean;
   preferences: Partial<Preferences>;
 }
 
-const BUSY_SHOP = {
-  seed: 7919,
-  sweetCount: 100,
-  batchesPerDay: 40,
-  isIrregular: false,
-  preferences: { wasteTarget: 50 },
-};
+/** A shop this old has one peak day. The days that it closes afterwards keep its daily average. */
+export const PEAK_DAY = { daysAgo: 100, batchCount: 200, closedDayCount: 4 };
+
+const BUSY_SHOP = { sweetCount: 100, batchesPerDay: 40, preferences: { wasteTarget: 50 } };
 
 export const DATASETS = {
-  empty: {
-    seed: 1,
-    sweetCount: 0,
-    dayCount: 0,
-    batchesPerDay: 0,
-    isIrregular: false,
-    preferences: {},
-  },
-  catalogOnly: {
-    seed: 1,
-    sweetCount: 12,
-    dayCount: 0,
-    batchesPerDay: 0,
-    isIrregular: false,
-    preferences: {},
-  },
+  empty: { sweetCount: 0, dayCount: 0, batchesPerDay: 0, preferences: {} },
+  catalogOnly: { sweetCount: 12, dayCount: 0, batchesPerDay: 0, preferences: {} },
   sample: {
-    seed: 2027,
     sweetCount: 12,
     dayCount: 90,
     batchesPerDay: 8,
@@ -52,6 +33,7 @@ export const DATASETS = {
     batchesPerDay: 197,
     hasExtremeRecords: true,
   },
+  elevenWeeks: { ...BUSY_SHOP, sweetCount: 12, dayCount: 77 },
   oneYear: { ...BUSY_SHOP, dayCount: 365 },
   tenYears: { ...BUSY_SHOP, dayCount: 3650 },
 } satisfies Record<string, Dataset>;

@@ -10,15 +10,18 @@ import { toLocalDateTime } from '@/lib/dates';
 import { MINOR_UNITS_PER_UNIT } from '@/lib/formatters';
 import { THOUSANDTHS_PER_UNIT } from '@/lib/quantity';
 import type { Batch, Thousandths } from '@/lib/types';
-import { DECIMAL_PLACES, type Unit } from '@/lib/units';
+import type { Unit } from '@/lib/units';
 
-import type { Dataset } from './datasets';
-import { createRandom, type Random } from './random';
+import { type Dataset, PEAK_DAY } from './datasets';
+import { createRandom, type Random, SEED } from './random';
 import type { Recipe } from './recipes';
 
 const OPENING_MINUTE = 6 * 60;
 const CLOSING_MINUTE = 19 * 60;
 const CLOSED_DAY_INTERVAL = 11;
+const LAST_CLOSED_DAYS_AGO = 4;
+/** Ghee is added by eye, so its amount varies by up to this fraction. */
+const GHEE_VARIATION = 0.2;
 const NOTES = ['Wedding order, packed separately.', 'New tin of ghee.', 'Humid day, set slowly.'];
 
 export interface ShopCatalog {
@@ -29,7 +32,8 @@ export interface ShopCatalog {
 
 /** Rounds `value` as a kitchen scale would. */
 function toThousandths(value: number, unit: Unit): Thousandths {
-  return Math.round(round(value, Math.min(DECIMAL_PLACES[unit], 2)) * THOUSANDTHS_PER_UNIT);
+  const decimalPlaces = unit === 'kg' || unit === 'l' ? 2 : 0;
+  return Math.round(round(value, decimalPlaces) * THOUSANDTHS_PER_UNIT);
 }
 
 function generateBatch(recipe: Recipe, time: Date, { getId }: ShopCatalog, random: Random): Batch {
@@ -39,6 +43,8 @@ function generateBatch(recipe: Recipe, time: Date, { getId }: ShopCatalog, rando
   const quantity = round(recipe.typicalQuantity * sizeFactor * yieldFactor, 1);
   const totalWaste = (quantity * random.nextBetween(...recipe.wastePercentRange)) / 100;
   const firstShare = recipe.wasteReasons.length === 1 ? 1 : random.nextBetween(0.5, 0.9);
+
+  const gheeFactor = 1 + random.nextBetween(0, GHEE_VARIATION);
 
   const waste = recipe.wasteReasons.map((name, index) => ({
     id: random.nextId(time),
@@ -61,10 +67,30 @@ function generateBatch(recipe: Recipe, time: Date, { getId }: ShopCatalog, rando
     ingredients: recipe.ingredients.map((ingredient) => ({
       id: random.nextId(time),
       ingredientId: getId(ingredient.name),
-      amount: toThousandths(ingredient.amount * sizeFactor, ingredient.unit),
+      amount: toThousandths(
+        ingredient.amount * sizeFactor * (ingredient.name === 'Ghee' ? gheeFactor : 1),
+        ingredient.unit
+      ),
       unit: ingredient.unit,
     })),
   };
+}
+
+function getBatchCount(
+  { batchesPerDay, isIrregular }: Dataset,
+  daysAgo: number,
+  random: Random
+): number {
+  const daysAfterPeak = PEAK_DAY.daysAgo - daysAgo;
+  if (daysAfterPeak >= 0 && daysAfterPeak <= PEAK_DAY.closedDayCount) {
+    return daysAfterPeak === 0 ? PEAK_DAY.batchCount : 0;
+  }
+  if (!isIrregular || daysAgo === 0) {
+    return batchesPerDay;
+  }
+
+  const isClosed = daysAgo % CLOSED_DAY_INTERVAL === LAST_CLOSED_DAYS_AGO;
+  return isClosed ? 0 : Math.round(batchesPerDay * random.nextBetween(0.8, 1.5));
 }
 
 /** Generates the batches of the day `daysAgo` days before `now`. None is later than `now`. */
@@ -75,15 +101,8 @@ export function generateDayBatches(
   now: Date
 ): Batch[] {
   // Each day has its own seed, so shops of different ages have the same recent days.
-  const random = createRandom(dataset.seed * (daysAgo + 1));
-  const isIrregularDay = dataset.isIrregular && daysAgo > 0;
-  if (isIrregularDay && daysAgo % CLOSED_DAY_INTERVAL === 4) {
-    return [];
-  }
-
-  const batchCount = Math.round(
-    dataset.batchesPerDay * (isIrregularDay ? random.nextBetween(0.8, 1.5) : 1)
-  );
+  const random = createRandom(SEED * (daysAgo + 1));
+  const batchCount = getBatchCount(dataset, daysAgo, random);
   const recipePool = times(
     Math.ceil(batchCount / catalog.recipes.length),
     () => catalog.recipes

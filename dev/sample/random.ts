@@ -7,6 +7,8 @@ export interface Random {
   nextId(time: Date): string;
 }
 
+export const SEED = 2027;
+
 const MODULUS = 2 ** 31 - 1;
 const MULTIPLIER = 48_271;
 

@@ -14,7 +14,7 @@ import { SEED_INGREDIENTS, SEED_REASONS } from '@/lib/seedRecords';
 import type { Dataset } from './datasets';
 import { seedExtremeRecords } from './extremeRecords';
 import { generateDayBatches, type ShopCatalog } from './generateBatches';
-import { createRandom } from './random';
+import { createRandom, SEED } from './random';
 import { listRecipes, type Recipe } from './recipes';
 
 const DAYS_PER_INSERT = 25;
@@ -29,7 +29,7 @@ async function seedCatalog(
   writePhoto: PhotoWriter,
   openedAt: Date
 ): Promise<ShopCatalog> {
-  const random = createRandom(dataset.seed);
+  const random = createRandom(SEED);
   const recipes = listRecipes(dataset.sweetCount);
   const idsByName = new Map<string, string>(
     [...SEED_REASONS, ...SEED_INGREDIENTS].map(({ id, name }) => [name, id])

@@ -6,7 +6,6 @@ import { pressButton, selectOption, setFault } from '../fixtures';
 import type { Scene } from './scene';
 
 const route = '/report';
-const ONE_YEAR_SEED_TIMEOUT_MS = 100_000;
 
 function waitForShareButton(page: Page, t: TFunction, fileType = 'PDF') {
   const name = t('reports.shareFile', { fileType });
@@ -53,9 +52,8 @@ export const REPORTS_SCENES: Scene[] = [
     name: 'report-too-many-batches',
     kind: 'state',
     route,
-    dataset: 'oneYear',
+    dataset: 'elevenWeeks',
     async prepare(page, t) {
-      await page.getByRole('dialog').waitFor({ timeout: ONE_YEAR_SEED_TIMEOUT_MS });
       await setStartDate(page, t, '2026-04-01');
       await page.getByRole('button', { name: t('reports.useCsv') }).waitFor();
     },

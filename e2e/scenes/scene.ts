@@ -2,7 +2,6 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { createI18n } from '@/i18n';
-import type { Preferences } from '@/lib/preferences';
 
 import type { PreviewOptions } from '../../dev/previewOptions';
 import { openApp } from '../fixtures';
@@ -19,11 +18,16 @@ export interface Scene extends PreviewOptions {
   prepare: (page: Page, t: TFunction) => Promise<unknown>;
 }
 
-export async function openScene(page: Page, scene: Scene, preferences: Partial<Preferences> = {}) {
+export async function openScene(
+  page: Page,
+  scene: Scene,
+  { preferences = {}, fontScale }: Pick<PreviewOptions, 'preferences' | 'fontScale'> = {}
+) {
   const { route = '/', dataset = 'sample', fault } = scene;
   await openApp(page, route, {
     dataset,
     fault,
+    fontScale,
     preferences: { ...scene.preferences, ...preferences },
   });
   await scene.prepare(page, createI18n(preferences.language ?? 'en', String).t);

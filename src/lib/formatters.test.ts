@@ -32,6 +32,10 @@ it.each([
   expect(english.formatMoney(value)).toBe(expected);
 });
 
+it('separates a currency code from the amount', () => {
+  expect(createFormatters('en', TEST_LOCALE, 'AED').formatMoney(19_200)).toBe('AED\u00a0192');
+});
+
 it('follows the 24-hour clock of the device', () => {
   const { formatTime } = createFormatters('en', { ...TEST_LOCALE, uses24HourClock: true }, '₹');
 

@@ -82,6 +82,9 @@ export function createFormatters(
   const formatTenths = createNumberFormatter(locale, 1, 1);
   const formatHundredths = createNumberFormatter(locale, 2, 2);
 
+  // A code such as "AED" needs a space before the amount, and a sign such as "₹" does not.
+  const currencyPrefix = /[a-z]$/i.test(currency) ? `${currency}\u00a0` : currency;
+
   const formatQuantity = (quantity: Thousandths): string => formatNumber(convertToUnits(quantity));
   const formatPoints = (permille: Permille): string =>
     formatTenths(permille / PERMILLE_PER_PERCENT);
@@ -96,7 +99,7 @@ export function createFormatters(
       permille === null ? MISSING_FIGURE : `${formatPoints(permille)}%`,
     formatMoney: (value) => {
       const formatValue = value % MINOR_UNITS_PER_UNIT === 0 ? formatNumber : formatHundredths;
-      return `${currency}${formatValue(value / MINOR_UNITS_PER_UNIT)}`;
+      return `${currencyPrefix}${formatValue(value / MINOR_UNITS_PER_UNIT)}`;
     },
     formatDate: (date, style) => format(parseISO(date), DATE_PATTERNS[style], dateOptions),
     formatTime: (dateTime) => {

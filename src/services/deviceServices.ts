@@ -1,3 +1,4 @@
+import { displayService } from './displayService';
 import { documentService } from './documentService';
 import { createFileService } from './fileService';
 import { getDeviceLocale } from './locale';
@@ -19,6 +20,7 @@ export function createDeviceServices(namespace: string = DEFAULT_NAMESPACE): Ser
     documents: documentService,
     sharing: sharingService,
     printing: printService,
+    display: displayService,
     locale: getDeviceLocale(),
     DateTimePicker: SystemDateTimePicker,
   };

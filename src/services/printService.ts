@@ -1,21 +1,11 @@
-import { BricolageGrotesque_700Bold } from '@expo-google-fonts/bricolage-grotesque/700Bold';
-import { NunitoSans_400Regular } from '@expo-google-fonts/nunito-sans/400Regular';
-import { NunitoSans_800ExtraBold } from '@expo-google-fonts/nunito-sans/800ExtraBold';
-import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
 import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 
+import { FONT_ASSETS } from '@/fontAssets';
 import { PRINT_PAGE } from '@/lib/pageLayout';
 
 import type { PrintService } from './types';
-
-const FONT_MODULES = {
-  BricolageGrotesque_700Bold,
-  NunitoSans_400Regular,
-  NunitoSans_800ExtraBold,
-  SpaceGrotesk_700Bold,
-};
 
 /** The web view that prints cannot read the app's files, so a font is embedded as a data URI. */
 async function createFontFaceRule([family, fontModule]: [string, number]): Promise<string> {
@@ -32,7 +22,7 @@ async function createFontFaceRule([family, fontModule]: [string, number]): Promi
 export const printService: PrintService = {
   async printToPdf(html) {
     const { width, height, margin } = PRINT_PAGE;
-    const fontFaceRules = await Promise.all(Object.entries(FONT_MODULES).map(createFontFaceRule));
+    const fontFaceRules = await Promise.all(Object.entries(FONT_ASSETS).map(createFontFaceRule));
 
     const { uri } = await printToFileAsync({
       html: html.replace('</head>', `<style>${fontFaceRules.join('')}</style></head>`),

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { DeviceLocale } from '@/lib/locale';
+import type { Preferences } from '@/lib/preferences';
 
 export type SqlValue = string | number | null;
 
@@ -82,6 +83,13 @@ export interface PrintService {
   printToPdf(html: string): Promise<string>;
 }
 
+export interface DisplayService {
+  /** Returns the system's font size multiplier. */
+  getFontScale(): number;
+  /** Applies `theme` to the system's dialogs, pickers and menus inside the app. */
+  setSystemTheme(theme: Preferences['theme']): void;
+}
+
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
   label: string;
@@ -102,6 +110,7 @@ export interface Services {
   documents: DocumentService;
   sharing: SharingService;
   printing: PrintService;
+  display: DisplayService;
   locale: DeviceLocale;
   /** The system's date or time picker, shown while the component is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;

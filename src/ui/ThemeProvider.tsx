@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp';
 import { createContext, type ReactNode, use, useEffect, useMemo, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useColorScheme } from 'react-native';
 
 import { usePreferences } from '@/state/preferences';
 import { type Colors, type ColorScheme, controlSizes, maxTextScales, palettes } from '@/theme';
@@ -37,12 +37,18 @@ function useIsMotionReduced(): boolean {
   return isMotionReduced;
 }
 
-export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
+export function ThemeProvider({
+  fontScale,
+  children,
+}: {
+  fontScale: number;
+  children: ReactNode;
+}): ReactNode {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = usePreferences(({ theme }) => (theme === 'auto' ? systemScheme : theme));
   const controlSize = usePreferences(({ largeControls }) => (largeControls ? 'large' : 'normal'));
   const { targetSize, textScale: controlScale } = controlSizes[controlSize];
-  const textScale = clamp(controlScale * useWindowDimensions().fontScale, 1, maxTextScales.body);
+  const textScale = clamp(controlScale * fontScale, 1, maxTextScales.body);
   const isMotionReduced = useIsMotionReduced();
 
   const theme = useMemo<Theme>(

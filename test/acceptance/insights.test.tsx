@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import type { Database } from '@/db/database';
 import { insertTestBatch, insertTestSweet } from '@test/builders';
-import { buildDayBatch, listButtonLabels, resetInsightsFilters } from '@test/insights';
+import { buildDayBatch, listButtonLabels } from '@test/insights';
 import { pressControl } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 
@@ -49,8 +49,6 @@ function listPaths(chartTitle: string, testID: string): string[] {
     .getAllByTestId(testID, { includeHiddenElements: true })
     .map((path) => path.props.d);
 }
-
-beforeEach(resetInsightsFilters);
 
 it('check 7: the bar chart shows 7 days', async () => {
   await openSevenDays();

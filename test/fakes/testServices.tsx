@@ -42,6 +42,7 @@ export function createTestServices(locale: Partial<DeviceLocale> = {}) {
     printing: {
       printToPdf: jest.fn(async (html: string) => files.createTemporaryFile('print.pdf', html)),
     },
+    display: { getFontScale: () => 1, setSystemTheme: jest.fn() },
     locale: { ...TEST_LOCALE, ...locale },
     DateTimePicker: FakeDateTimePicker,
   } satisfies Services;

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import type { Database } from '@/db/database';
 import { savePreferences } from '@/db/preferences';
 import { insertFullBatch, listStoredBatches } from '@test/batchForm';
 import { pressButton, pressButtonTwice } from '@test/interactions';
@@ -44,7 +45,7 @@ it('shows no value and no target in a shop that has set neither', async () => {
 it('says in words that a batch is above the target', async () => {
   await renderApp({
     route: ({ id }) => `/batch/${id}`,
-    async seed(database) {
+    async seed(database: Database) {
       await savePreferences(database, { wasteTarget: 49 });
       return insertFullBatch(database);
     },

@@ -1,6 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { resetInsightsFilters } from '@test/insights';
 import { pressButton, pressControl, waitUntilIdle } from '@test/interactions';
 import { insertMonthFixture } from '@test/monthFixture';
 import { renderApp, setWindowSize, WINDOW_SIZES } from '@test/renderApp';
@@ -11,8 +10,6 @@ const CALENDAR_TOTALS = 'pcs: produced 1,128, waste 70, net yield 1,058, 6.2% wa
 const HIDDEN = { includeHiddenElements: true };
 
 const openInsights = () => renderApp({ route: '/insights', seed: insertMonthFixture });
-
-beforeEach(resetInsightsFilters);
 
 it.each([BAR_LABEL, POINT_LABEL])('shows the tooltip of "%s"', async (label) => {
   await openInsights();

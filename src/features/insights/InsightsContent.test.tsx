@@ -9,7 +9,7 @@ import {
   insertTestSweet,
   TRIMMINGS,
 } from '@test/builders';
-import { buildDayBatch, listButtonLabels, resetInsightsFilters } from '@test/insights';
+import { buildDayBatch, listButtonLabels } from '@test/insights';
 import { pressButton } from '@test/interactions';
 import { insertMonthFixture } from '@test/monthFixture';
 import { renderApp } from '@test/renderApp';
@@ -39,8 +39,6 @@ async function seedShop(database: Database) {
   });
   await savePreferences(database, { wasteTarget: 80 });
 }
-
-beforeEach(resetInsightsFilters);
 
 it('gives the quantity and share of each reason in the selected unit', async () => {
   await renderApp({ route, seed: seedShop });

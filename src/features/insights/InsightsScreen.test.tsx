@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { Database } from '@/db/database';
 import { insertTestBatch, insertTestSweet } from '@test/builders';
-import { buildDayBatch, listButtonLabels, resetInsightsFilters } from '@test/insights';
+import { buildDayBatch, listButtonLabels } from '@test/insights';
 import {
   advanceTime,
   fillField,
@@ -24,8 +24,6 @@ function openInsights(...batches: ReturnType<typeof buildDayBatch>[]) {
   }
   return renderApp({ route, seed, windowSize: WINDOW_SIZES.landscapeTablet });
 }
-
-beforeEach(resetInsightsFilters);
 
 describe('the summary', () => {
   it('gives the totals of the last 7 days in the most-used unit', async () => {

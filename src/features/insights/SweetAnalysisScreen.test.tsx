@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { Database } from '@/db/database';
 import { buildBatchIngredient, insertTestBatch, insertTestSweet, SUGAR } from '@test/builders';
-import { buildDayBatch, listButtonLabels, resetInsightsFilters } from '@test/insights';
+import { buildDayBatch, listButtonLabels } from '@test/insights';
 import { advanceTime, fillField, pressButton, pressControl } from '@test/interactions';
 import { renderApp, WINDOW_SIZES } from '@test/renderApp';
 
@@ -43,8 +43,6 @@ const openAnalysis = () =>
   renderApp({ seed: seedShop, route: ({ sweet }) => `/sweet/${sweet.id}/analysis` });
 const openInsights = () =>
   renderApp({ seed: seedShop, route: '/insights', windowSize: WINDOW_SIZES.landscapeTablet });
-
-beforeEach(resetInsightsFilters);
 
 it("gives the totals of the sweet's most-used unit", async () => {
   await openAnalysis();

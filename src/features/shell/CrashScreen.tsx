@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { useLanguage } from '@/hooks/useLanguage';
 import { CATALOGS } from '@/i18n/catalogs';
-import { ThemeProvider } from '@/ui/ThemeProvider';
 
+import { DeviceThemeProvider } from './DeviceThemeProvider';
 import { MessageScreen } from './MessageScreen';
 
 /** Replaces the root layout, and so its providers, after an uncaught render error. */
@@ -12,13 +12,13 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   const { common, shell } = CATALOGS[useLanguage()];
 
   return (
-    <ThemeProvider>
+    <DeviceThemeProvider>
       <MessageScreen
         title={shell.crash.title}
         message={shell.crash.message}
         actionLabel={common.retry}
         onAction={retry}
       />
-    </ThemeProvider>
+    </DeviceThemeProvider>
   );
 }

@@ -4,10 +4,10 @@ import { type ReactNode, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { ThemeProvider } from '@/ui/ThemeProvider';
 import { ToastHost } from '@/ui/toast';
 
 import { DatabaseProvider } from './DatabaseProvider';
+import { DeviceThemeProvider } from './DeviceThemeProvider';
 import { LocalizationProvider } from './LocalizationProvider';
 import { RootStack } from './RootStack';
 
@@ -27,12 +27,12 @@ export function RootLayout(): ReactNode {
       <KeyboardProvider>
         <QueryClientProvider client={queryClient}>
           <LocalizationProvider>
-            <ThemeProvider>
+            <DeviceThemeProvider>
               <DatabaseProvider>
                 <RootStack />
               </DatabaseProvider>
               <ToastHost />
-            </ThemeProvider>
+            </DeviceThemeProvider>
           </LocalizationProvider>
         </QueryClientProvider>
       </KeyboardProvider>

@@ -23,21 +23,21 @@ export function TabsLayout(): ReactNode {
   return (
     <Tabs
       screenOptions={{ headerShown: false, tabBarPosition: hasTwoPanes ? 'left' : 'bottom' }}
-      tabBar={({ state, navigation }) => {
-        const tabs = TABS.filter((tab) => state.routeNames.includes(tab.routeName));
-        return (
-          <TabBar
-            selectedIndex={tabs.findIndex(
-              (tab) => tab.routeName === state.routes[state.index]?.name
-            )}
-            tabs={tabs.map(({ routeName, labelKey, icon }) => ({
-              label: t(labelKey),
-              icon,
-              onPress: () => navigation.navigate({ name: routeName, params: {}, merge: true }),
-            }))}
-          />
-        );
-      }}
-    />
+      tabBar={({ state, navigation }) => (
+        <TabBar
+          selectedIndex={state.index}
+          tabs={TABS.map(({ routeName, labelKey, icon }) => ({
+            label: t(labelKey),
+            icon,
+            // Merging keeps the tab's parameters, such as the Calendar's selected day.
+            onPress: () => navigation.navigate({ name: routeName, params: {}, merge: true }),
+          }))}
+        />
+      )}
+    >
+      {TABS.map(({ routeName }) => (
+        <Tabs.Screen key={routeName} name={routeName} />
+      ))}
+    </Tabs>
   );
 }

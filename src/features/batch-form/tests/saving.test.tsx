@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { setArchived } from '@/db/catalog';
+import type { Database } from '@/db/database';
 import {
   addWasteRow,
   getQuantityField,
@@ -111,6 +112,8 @@ describe('Save & new', () => {
 
 describe('full disk', () => {
   async function failToSave() {
+    // The draft write fails too, and logs a warning.
+    jest.spyOn(console, 'warn').mockImplementation();
     const { connection } = await openNewBatchForm();
     const freeDisk = await simulateFullDisk(connection);
     await fillField('Quantity produced', '200');
@@ -149,7 +152,7 @@ describe('edit', () => {
   it('keeps the archived records, row ids, amounts and time of the batch', async () => {
     const { connection, seeded: batch } = await renderApp({
       route: ({ id }) => `/batch/${id}/edit`,
-      async seed(database) {
+      async seed(database: Database) {
         const storedBatch = await insertFullBatch(database);
         await setArchived(
           database,

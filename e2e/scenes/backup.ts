@@ -64,7 +64,18 @@ export const BACKUP_SCENES: Scene[] = [
       await waitForText(page, t('backup.undoHint'));
     },
   },
-  { name: 'backup-import-summary', kind: 'screen', route: '/settings', prepare: mergeBackup },
+  {
+    name: 'backup-import-summary',
+    kind: 'screen',
+    route: '/settings',
+    async prepare(page, t) {
+      await pickBackup(page, t);
+      await selectMode(page, t('backup.modes.replace'));
+      await pressButton(page, t('backup.modes.replace'));
+      await waitForText(page, t('backup.file.done'));
+    },
+  },
+  createState('import-renames', mergeBackup),
   {
     name: 'backup-reminder',
     kind: 'screen',

@@ -1,4 +1,3 @@
-import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 
 import {
@@ -10,7 +9,7 @@ import type { SqlReader } from '@/services/types';
 
 import { getShop, type Shop } from '../shop';
 import { compareRecords } from './mergeCatalog';
-import { findOmittedCurrency, mergeSettings } from './mergeSettings';
+import { findOmittedCurrency, hasConflictingSettings } from './mergeSettings';
 import type { ImportPreview, ImportSource, RecordDifferences, ShopOverview } from './types';
 
 interface ComparedShop extends Shop {
@@ -72,7 +71,7 @@ export function createPreview(
     replace: {
       removed: mapValues(differences, (difference) => difference.deviceOnlyCount),
       reverted: mapValues(differences, (difference) => difference.olderCount),
-      overwritesSettings: !isEqual(source.settings, mergeSettings(source, device)),
+      overwritesSettings: hasConflictingSettings(source, device),
     },
   };
 }

@@ -1,3 +1,5 @@
+import isEqual from 'lodash/isEqual';
+
 import { DEFAULT_CURRENCY } from '@/lib/preferences';
 
 import type { ShopSettings } from '../shop';
@@ -25,4 +27,13 @@ export function findOmittedCurrency(source: ValuedShop, device: ValuedShop): str
   const sourceCurrency = source.settings.currency ?? DEFAULT_CURRENCY;
   const mergedCurrency = mergeSettings(source, device).currency ?? DEFAULT_CURRENCY;
   return source.hasValues && sourceCurrency !== mergedCurrency ? sourceCurrency : null;
+}
+
+function resolveCurrency(settings: ShopSettings): ShopSettings {
+  return { ...settings, currency: settings.currency ?? DEFAULT_CURRENCY };
+}
+
+/** Returns whether a setting that the device has is different or absent in `source`. */
+export function hasConflictingSettings(source: ValuedShop, device: ValuedShop): boolean {
+  return !isEqual(resolveCurrency(source.settings), resolveCurrency(mergeSettings(source, device)));
 }

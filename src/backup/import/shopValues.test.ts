@@ -139,6 +139,14 @@ describe('Replace', () => {
     });
   });
 
+  it('does not warn about settings when only the spelling of the default currency differs', async () => {
+    const device = await createTestDevice(buildFile({ currency: '₹' }));
+
+    const { preview } = await importFile(device, buildFile(), 'replace');
+
+    expect(preview.replace.overwritesSettings).toBe(false);
+  });
+
   it('keeps the display preferences of the device', async () => {
     const device = await createTestDevice();
     await savePreferences(device.database, { language: 'hi', theme: 'dark' });

@@ -1,7 +1,8 @@
+import sum from 'lodash/sum';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { COLLECTIONS } from '@/backup/file/format';
+import type { RecordCounts } from '@/backup/file/format';
 import type { ImportInput } from '@/backup/import/importBackup';
 import type { ImportSummary, Rename } from '@/backup/import/types';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -9,19 +10,30 @@ import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { Divider } from '@/ui/Divider';
 import { Column } from '@/ui/Flex';
+import { ListCard } from '@/ui/ListCard';
+import { ListRow } from '@/ui/ListRow';
 
-import { FigureTable } from './FigureTable';
 import { OutcomeCard } from './OutcomeCard';
-import { hasRecords } from './recordCounts';
+import { formatRecordCounts, hasRecords } from './recordCounts';
 
 const MAX_LISTED_RENAME_COUNT = 20;
 
-const COLLECTION_KEYS = {
-  sweets: 'common.tabs.sweets',
-  ingredients: 'common.ingredients',
-  wasteReasons: 'common.wasteReasons',
-  batches: 'common.batches',
-} as const;
+function ChangeRow({ title, counts }: { title: string; counts: RecordCounts }): ReactNode {
+  const { t } = useTranslation();
+  const { formatCount } = useFormatters();
+  const records = formatRecordCounts(t, counts);
+  const total = formatCount(sum(Object.values(counts)));
+
+  return (
+    <Column accessible role="group" aria-label={`${title}: ${records || total}`}>
+      <ListRow
+        title={title}
+        subtitle={records}
+        trailing={<AppText variant="figureMedium">{total}</AppText>}
+      />
+    </Column>
+  );
+}
 
 function RenamesCard({ renames }: { renames: Rename[] }): ReactNode {
   const { t } = useTranslation();
@@ -52,21 +64,18 @@ interface ImportResultProps {
 
 export function ImportResult({ kind, summary }: ImportResultProps): ReactNode {
   const { t } = useTranslation();
-  const { formatCount } = useFormatters();
-  const columns = hasRecords(summary.removed)
+  const changes = hasRecords(summary.removed)
     ? (['added', 'updated', 'removed'] as const)
     : (['added', 'updated'] as const);
 
   return (
     <>
       <OutcomeCard tone="success" title={t(`backup.${kind}.done`)} message={t('backup.undoHint')} />
-      <FigureTable
-        headings={columns.map((column) => t(`backup.summary.${column}`))}
-        rows={COLLECTIONS.map((collection) => ({
-          label: t(COLLECTION_KEYS[collection]),
-          figures: columns.map((column) => formatCount(summary[column][collection])),
-        }))}
-      />
+      <ListCard>
+        {changes.map((change) => (
+          <ChangeRow key={change} title={t(`backup.summary.${change}`)} counts={summary[change]} />
+        ))}
+      </ListCard>
       {summary.renames.length > 0 && <RenamesCard renames={summary.renames} />}
     </>
   );

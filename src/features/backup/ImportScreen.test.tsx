@@ -186,7 +186,10 @@ describe('importing', () => {
 
     await pressButton('Merge');
 
-    expect(screen.getByLabelText('Batches: Added 84, Updated 0')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('Added: 12 sweets, 5 ingredients and 84 batches')
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Updated: 0')).toBeOnTheScreen();
     expect(screen.getByText('Kaju Katli is now Kaju Katli (2)')).toBeOnTheScreen();
   });
 

@@ -8,7 +8,7 @@ import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useFormatters } from '@/hooks/useFormatters';
 import { MISSING_FIGURE } from '@/lib/formatters';
 
-import { FigureTable } from '../FigureTable';
+import { FigureTable } from './FigureTable';
 
 interface ComparisonTableProps {
   sourceHeading: string;

@@ -29,7 +29,7 @@ async function openCatalogOffline(page: Page) {
   await page.context().setOffline(true);
 }
 
-test('check 11: offline, a sweet with a photo appears in the catalog', async ({ page }) => {
+test('offline, a sweet with a photo appears in the catalog', async ({ page }) => {
   await openCatalogOffline(page);
 
   await addKajuKatli(page, SAMPLE_PHOTO_PATH);
@@ -38,7 +38,7 @@ test('check 11: offline, a sweet with a photo appears in the catalog', async ({ 
   await expect(getThumbnail(page)).not.toHaveJSProperty('naturalWidth', 0);
 });
 
-test('check 11: offline, a batch saves and shows 200, 16, 184 and 8.0%', async ({ page }) => {
+test('offline, a batch saves and shows 200, 16, 184 and 8.0%', async ({ page }) => {
   await openCatalogOffline(page);
   await addKajuKatli(page, SAMPLE_PHOTO_PATH);
 

@@ -1,37 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
-import type { BatchInput } from '@/db/batchMutations';
 import { queryBatches } from '@/db/batchQueries';
-import type { Database } from '@/db/database';
 import type { SqlReader } from '@/services/types';
 
-import {
-  BESAN,
-  buildBatchIngredient,
-  buildWasteEntry,
-  insertTestBatch,
-  insertTestSweet,
-  SPICES,
-  SUGAR,
-} from './builders';
+import { insertTestSweet } from './builders';
 import { fillField, pressButton } from './interactions';
 import { renderApp, WINDOW_SIZES } from './renderApp';
-
-/** Inserts today's 200 pcs of Kaju Katli with four ingredients, 10 of Breakage and notes. */
-export async function insertFullBatch(database: Database, overrides: Partial<BatchInput> = {}) {
-  return insertTestBatch(database, await insertTestSweet(database), {
-    notes: 'Wedding order',
-    waste: [buildWasteEntry({ note: 'Tray slipped' })],
-    ingredients: [
-      buildBatchIngredient({ amount: 1005 }),
-      buildBatchIngredient({ ingredientId: SUGAR.id, amount: 4000 }),
-      buildBatchIngredient({ ingredientId: BESAN.id, amount: 2500 }),
-      buildBatchIngredient({ ingredientId: SPICES.id, amount: 30_000, unit: 'g' }),
-    ],
-    ...overrides,
-  });
-}
 
 /** Opens an empty batch form for Kaju Katli, in a shop without batches. */
 export async function openNewBatchForm(windowSize = WINDOW_SIZES.phone) {

@@ -67,3 +67,18 @@ export async function insertTestBatch(
   await saveBatch(database, batch, parseISO(batch.producedAt));
   return batch;
 }
+
+/** Inserts today's 200 pcs of Kaju Katli with four ingredients, 10 of Breakage and notes. */
+export async function insertFullBatch(database: Database, overrides: Partial<BatchInput> = {}) {
+  return insertTestBatch(database, await insertTestSweet(database), {
+    notes: 'Wedding order',
+    waste: [buildWasteEntry({ note: 'Tray slipped' })],
+    ingredients: [
+      buildBatchIngredient({ amount: 1005 }),
+      buildBatchIngredient({ ingredientId: SUGAR.id, amount: 4000 }),
+      buildBatchIngredient({ ingredientId: BESAN.id, amount: 2500 }),
+      buildBatchIngredient({ ingredientId: SPICES.id, amount: 30_000, unit: 'g' }),
+    ],
+    ...overrides,
+  });
+}

@@ -32,5 +32,6 @@ export async function listHistoryScans(
       return reader.query(sql, parameters);
     },
   });
+  expect(steps).not.toEqual([]);
   return steps.filter((step) => /^SCAN (batch|batch_ingredient|waste_entry)\b/.test(step));
 }

@@ -14,6 +14,7 @@ const toThousandths = (value: number) => Math.round(value * 1000);
 
 /** Inserts the records of `backup-month.json`, without its photo and without the import code. */
 export async function insertMonthFixture(database: Database) {
+  // The casts are needed because TypeScript widens the units of a JSON module to `string`.
   for (const sweet of backup.sweets) {
     const defaultUnit = sweet.defaultUnit as BatchUnit;
     await saveSweet(database, { ...sweet, defaultUnit, photoUri: null, unitValue: null }, NOW);

@@ -22,4 +22,11 @@ notifyManager.setNotifyFunction((notify) => act(notify));
 beforeEach(() => {
   jest.clearAllMocks();
   jest.useFakeTimers({ now: NOW });
+  jest.spyOn(console, 'error');
+  // The app logs a warning for each failure that it handles, and many tests simulate one.
+  jest.spyOn(console, 'warn').mockImplementation();
+});
+
+afterEach(() => {
+  expect(console.error).not.toHaveBeenCalled();
 });

@@ -7,7 +7,7 @@ import sortBy from 'lodash/sortBy';
 import times from 'lodash/times';
 
 import { toLocalDateTime } from '@/lib/dates';
-import { MINOR_UNITS_PER_UNIT } from '@/lib/formatters';
+import { MINOR_UNITS_PER_UNIT } from '@/lib/money';
 import { THOUSANDTHS_PER_UNIT } from '@/lib/quantity';
 import type { Batch, Thousandths } from '@/lib/types';
 import type { Unit } from '@/lib/units';

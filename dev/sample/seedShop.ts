@@ -8,7 +8,7 @@ import type { Database } from '@/db/database';
 import { saveIngredient } from '@/db/ingredients';
 import { savePreferences } from '@/db/preferences';
 import { saveSweet } from '@/db/sweets';
-import { MINOR_UNITS_PER_UNIT } from '@/lib/formatters';
+import { MINOR_UNITS_PER_UNIT } from '@/lib/money';
 import { SEED_INGREDIENTS, SEED_REASONS } from '@/lib/seedRecords';
 
 import type { Dataset } from './datasets';

@@ -16,7 +16,8 @@ import {
 } from '@test/backupFiles';
 import { GHEE, insertTestSweet, TRIMMINGS } from '@test/builders';
 
-import { exportBackup, shareBackup } from './exportBackup';
+import { exportBackup } from './exportBackup';
+import { shareBackup } from './shareBackup';
 
 function createBusyDevice() {
   const batches = times(1000, (index) => buildFileBatch({ id: createTestId(index) }));

@@ -1,11 +1,11 @@
 import mapValues from 'lodash/mapValues';
 
-import { countAllBatches, readAllBatches, setLastExportAt } from '@/db/backup/exportQueries';
-import type { Database } from '@/db/database';
+import { countAllBatches, readAllBatches } from '@/db/backup/exportQueries';
 import { throwIfAborted } from '@/lib/abort';
 import { toLocalDate } from '@/lib/dates';
 import type { Batch, Timestamp } from '@/lib/types';
-import type { FileService, SharingService, SqlReader } from '@/services/types';
+import { writeExportFile } from '@/services/exportFiles';
+import type { FileService, SqlReader } from '@/services/types';
 
 import type { RecordCounts } from './file/format';
 import { serializeBackup } from './file/serializeBackup';
@@ -32,7 +32,7 @@ async function readPhotoBase64(files: FileService, fileName: string): Promise<st
   }
 }
 
-async function* readBatchPages(
+async function* readBatchPagesWithProgress(
   reader: SqlReader,
   onPageRead: (batchCount: number) => void
 ): AsyncGenerator<Batch[]> {
@@ -71,18 +71,13 @@ async function writeBackupFile(
     catalog,
     settings,
     exportedAt,
-    batchPages: readBatchPages(reader, addProgress),
+    batchPages: readBatchPagesWithProgress(reader, addProgress),
     readPhotoBase64: (photoFileName) => {
       addProgress(PHOTO_WEIGHT);
       return readPhotoBase64(files, photoFileName);
     },
   });
-  try {
-    await files.writeFile('exports', fileName, encodeUtf8(parts));
-  } catch (error) {
-    await files.deleteFile('exports', fileName);
-    throw error;
-  }
+  await writeExportFile(files, fileName, encodeUtf8(parts), options.signal);
 
   const recordCounts = { ...mapValues(catalog, (records) => records.length), batches: batchCount };
   return { fileName, uri: files.getUri('exports', fileName), exportedAt, recordCounts };
@@ -96,27 +91,4 @@ export function exportBackup(
   return operationMutex.runExclusive(() =>
     database.runExclusive((connection) => writeBackupFile(connection, files, options))
   );
-}
-
-/**
- * Opens the share sheet for `file` and records the export. Returns false if sharing is unavailable:
- * a file that stays in the cache protects nothing, so it is not recorded.
- */
-export async function shareBackup(
-  database: Database,
-  sharing: SharingService,
-  file: ExportedFile
-): Promise<boolean> {
-  const result = await sharing
-    .shareFile(file.uri, 'application/json')
-    .catch((error) => console.warn(`Failed to share ${file.fileName}`, error));
-  if (result !== 'opened') {
-    return false;
-  }
-
-  // The file is already shared. Without the record, the reminder only appears earlier.
-  await database
-    .runTransaction((connection) => setLastExportAt(connection, file.exportedAt))
-    .catch((error) => console.warn('Failed to record lastExportAt', error));
-  return true;
 }

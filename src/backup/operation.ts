@@ -1,4 +1,4 @@
-// What an export, an import and the storage cleanup share.
+// The types and the mutex that export, import and storage cleanup share.
 import { Mutex } from 'async-mutex';
 
 import type { Database } from '@/db/database';

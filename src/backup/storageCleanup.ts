@@ -10,7 +10,7 @@ import { type BackupStorage, operationMutex } from './operation';
 import { isSnapshotExpired } from './snapshotExpiry';
 
 /** Waits for `deletion` and logs its failure. */
-export function tolerateFailure(deletion: Promise<void>, target: string): Promise<void> {
+export function logDeletionFailure(deletion: Promise<void>, target: string): Promise<void> {
   return deletion.catch((error) => console.warn(`Failed to delete ${target}`, error));
 }
 
@@ -30,15 +30,18 @@ async function deleteExpiredSnapshotRow(database: Database, now: Date): Promise<
 /** Deletes the photos and databases that nothing refers to. The caller holds `operationMutex`. */
 export async function deleteUnusedFiles({ database, sqlite, files }: BackupStorage): Promise<void> {
   await deleteUnusedPhotos(database, files);
-  await tolerateFailure(deleteUnrecordedSnapshots(database, sqlite), 'the unrecorded snapshots');
-  await tolerateFailure(sqlite.deleteDatabase(STAGING_DATABASE_NAME), 'the staging database');
+  await logDeletionFailure(deleteUnrecordedSnapshots(database, sqlite), 'the unrecorded snapshots');
+  await logDeletionFailure(sqlite.deleteDatabase(STAGING_DATABASE_NAME), 'the staging database');
 }
 
 /** Deletes the shared files of earlier launches, an expired snapshot and all unused files. */
 export function cleanUpAtLaunch(storage: BackupStorage, now: Date): Promise<void> {
   return operationMutex.runExclusive(async () => {
-    await tolerateFailure(deleteExports(storage.files), 'the exports of earlier launches');
-    await tolerateFailure(deleteExpiredSnapshotRow(storage.database, now), 'the expired snapshot');
+    await logDeletionFailure(deleteExports(storage.files), 'the exports of earlier launches');
+    await logDeletionFailure(
+      deleteExpiredSnapshotRow(storage.database, now),
+      'the expired snapshot'
+    );
     await deleteUnusedFiles(storage);
   });
 }

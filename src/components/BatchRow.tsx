@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '@/hooks/useFormatters';
+import { useWasteStatus } from '@/hooks/useWasteStatus';
 import type { BatchSummary } from '@/lib/types';
 import { calculateYield } from '@/lib/yield';
 import { spacing } from '@/theme';
@@ -15,7 +16,7 @@ import { Figure } from '@/ui/Figure';
 import { Column, Row } from '@/ui/Flex';
 
 import { SweetPhoto } from './SweetPhoto';
-import { useWasteStatus, WasteBadge } from './WasteBadge';
+import { WasteBadge } from './WasteBadge';
 
 interface BatchRowProps {
   batch: BatchSummary;

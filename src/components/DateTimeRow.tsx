@@ -1,5 +1,4 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useState } from 'react';
 
@@ -8,10 +7,8 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { useServices } from '@/hooks/useServices';
 import { toLocalDate, toLocalDateTime } from '@/lib/dates';
 import type { DateTimePickerProps } from '@/services/types';
-import { AppText } from '@/ui/AppText';
-import { Icon } from '@/ui/Icon';
-import { ListRow } from '@/ui/ListRow';
 import { useTheme } from '@/ui/ThemeProvider';
+import { ValueRow } from '@/ui/ValueRow';
 
 type DateTimeRowProps = Pick<
   DateTimePickerProps,
@@ -34,16 +31,10 @@ export function DateTimeRow(props: DateTimeRowProps): ReactNode {
 
   return (
     <>
-      <ListRow
+      <ValueRow
+        icon={mode === 'date' ? CalendarDays : Clock}
         title={label}
-        label={`${label}: ${valueText}`}
-        leading={<Icon icon={mode === 'date' ? CalendarDays : Clock} />}
-        trailing={
-          <>
-            <AppText variant="bodyLarge">{valueText}</AppText>
-            <Icon icon={ChevronDown} size={18} />
-          </>
-        }
+        value={valueText}
         onPress={() => setIsPickerOpen(!isPickerOpen)}
       />
       {isPickerOpen && (

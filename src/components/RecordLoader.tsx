@@ -3,13 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCloseRoute } from '@/hooks/useCloseRoute';
-import { Button } from '@/ui/Button';
-import { EmptyState } from '@/ui/EmptyState';
 import { LoadingState } from '@/ui/LoadingState';
 import { Sheet } from '@/ui/sheet/Sheet';
-import { SheetScrollView } from '@/ui/sheet/SheetScrollView';
 
 import { QueryResult } from './QueryResult';
+import { SheetMessage } from './SheetMessage';
 
 interface RecordLoaderProps<Data> {
   /** Resolves to `null` if the record does not exist. */
@@ -35,15 +33,10 @@ export function RecordLoader<Data>({ query, title, children }: RecordLoaderProps
     <Sheet width="small" title={title} onClose={closeRoute}>
       <QueryResult query={query}>
         {() => (
-          <SheetScrollView>
-            <EmptyState
-              size="small"
-              title={t('common.deletedRecord.title')}
-              message={t('common.deletedRecord.message')}
-            >
-              <Button label={t('common.goBack')} onPress={closeRoute} />
-            </EmptyState>
-          </SheetScrollView>
+          <SheetMessage
+            title={t('common.deletedRecord.title')}
+            message={t('common.deletedRecord.message')}
+          />
         )}
       </QueryResult>
     </Sheet>

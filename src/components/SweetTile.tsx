@@ -12,8 +12,7 @@ interface SweetTileProps {
   name: string;
   photoUri: string | null;
   subtitle: string;
-  /** The accessibility label. */
-  label?: string;
+  accessibilityLabel?: string;
   onPress: () => void;
 }
 
@@ -21,13 +20,13 @@ export function SweetTile({
   name,
   photoUri,
   subtitle,
-  label = name,
+  accessibilityLabel = name,
   onPress,
 }: SweetTileProps): ReactNode {
   const styles = useStyles();
 
   return (
-    <AppPressable label={label} onPress={onPress} style={styles.tile}>
+    <AppPressable label={accessibilityLabel} onPress={onPress} style={styles.tile}>
       <SweetPhoto variant="cover" name={name} photoUri={photoUri} />
       <Column style={styles.caption}>
         <AppText variant="labelMedium" numberOfLines={2}>

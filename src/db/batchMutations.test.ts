@@ -31,6 +31,7 @@ beforeEach(async () => {
 
 describe('saveBatch', () => {
   it('stores every field, with the rows in their order', async () => {
+    // Reversing makes the row order differ from the id order.
     const batch = buildBatch(sweet, {
       notes: 'शादी का ऑर्डर "special" 🎉',
       waste: [

@@ -1,5 +1,5 @@
-import { MAX_BATCH_ROW_COUNT } from '@/lib/batchLimits';
 import { getNextUpdatedAt } from '@/lib/dates';
+import { MAX_BATCH_ROW_COUNT } from '@/lib/limits';
 import { cleanText } from '@/lib/text';
 import type { Batch, WasteEntry } from '@/lib/types';
 import { resolveUnitValue } from '@/lib/wasteValue';

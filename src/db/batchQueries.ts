@@ -1,7 +1,7 @@
 import type { Batch, BatchSummary, DateRange, LocalDate } from '@/lib/types';
 import type { SqlReader, SqlValue } from '@/services/types';
 
-type BatchRow = Omit<Batch, 'ingredients' | 'waste'> & {
+type StoredBatchRow = Omit<Batch, 'ingredients' | 'waste'> & {
   ingredientsJson: string;
   wasteJson: string;
 };
@@ -45,7 +45,7 @@ export async function queryBatches(
   clauses: string,
   parameters: SqlValue[]
 ): Promise<Batch[]> {
-  const rows = await reader.query<BatchRow>(`${SELECT_BATCHES} ${clauses}`, parameters);
+  const rows = await reader.query<StoredBatchRow>(`${SELECT_BATCHES} ${clauses}`, parameters);
 
   return rows.map(({ ingredientsJson, wasteJson, ...batch }) => ({
     ...batch,

@@ -1,13 +1,13 @@
 // The operations on a stored draft that also involve its photo file.
 import { toByteArray } from 'base64-js';
 
+import { type PhotoServices, storePhoto } from '@/services/photoStorage';
 import type { FileService } from '@/services/types';
 
 import type { Database } from './database';
 import { deleteDraft, type Draft, getDraft, saveDraft } from './drafts';
 import { RecordNotFoundError } from './errors';
 import { deleteUnusedPhotos, runWithoutPhotoCleanup } from './photoCleanup';
-import { type PhotoServices, storePhoto } from './photoStorage';
 
 /** The values of a form that has a photo. */
 export interface PhotoFormValues {

@@ -69,3 +69,23 @@ export async function deleteDraftRow(connection: SqlConnection, recordId: string
 export function deleteDraft(database: Database, recordId: string): Promise<void> {
   return database.runTransaction((connection) => deleteDraftRow(connection, recordId));
 }
+
+/** An `outdated` draft was deleted, because its record changed after the draft's form opened. */
+export type DraftStatus = 'restored' | 'outdated';
+
+/** Returns the draft of `recordId` if it matches `storedRecord`, and deletes an outdated one. */
+export async function resolveDraft<Values>(
+  database: Database,
+  recordId: string,
+  storedRecord: { updatedAt: Timestamp } | null
+): Promise<{ draft?: Draft<Values>; draftStatus?: DraftStatus }> {
+  const draft = await getDraft<Values>(database, recordId);
+  if (!draft) {
+    return {};
+  }
+  if (draft.recordUpdatedAt !== (storedRecord?.updatedAt ?? null)) {
+    await deleteDraft(database, recordId);
+    return { draftStatus: 'outdated' };
+  }
+  return { draft, draftStatus: 'restored' };
+}

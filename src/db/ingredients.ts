@@ -3,11 +3,11 @@ import type { SqlReader } from '@/services/types';
 
 import { upsertCatalogRow } from './catalog';
 import type { Database } from './database';
-import type { Row } from './rows';
+import type { StoredRow } from './rows';
 
 /** Lists every ingredient by name, including archived ones. */
 export async function listIngredients(reader: SqlReader): Promise<Ingredient[]> {
-  const rows = await reader.query<Row<Ingredient>>(
+  const rows = await reader.query<StoredRow<Ingredient>>(
     `SELECT id, name, default_unit AS defaultUnit, archived, updated_at AS updatedAt
      FROM ingredient
      ORDER BY name_key`

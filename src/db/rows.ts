@@ -1,9 +1,11 @@
 import type { SqlConnection, SqlValue } from '@/services/types';
 
 /** `Model` as SQLite returns it, with 0 or 1 for each boolean. */
-export type Row<Model> = { [Key in keyof Model]: Model[Key] extends boolean ? number : Model[Key] };
+export type StoredRow<Model> = {
+  [Key in keyof Model]: Model[Key] extends boolean ? number : Model[Key];
+};
 
-export type Columns = { id: string } & Record<string, SqlValue>;
+export type ColumnValues = { id: string } & Record<string, SqlValue>;
 
 /** Builds an `INSERT` whose one parameter is a JSON array of rows, each an array of values. */
 function buildBulkInsert(table: string, columnNames: string[]): string {
@@ -28,7 +30,7 @@ function buildConflictClause(columnNames: string[]): string {
 export async function upsertRow(
   connection: SqlConnection,
   table: string,
-  columns: Columns
+  columns: ColumnValues
 ): Promise<void> {
   const columnNames = Object.keys(columns);
 
@@ -44,7 +46,7 @@ export async function upsertRow(
 export async function upsertRows(
   connection: SqlConnection,
   table: string,
-  rows: Columns[]
+  rows: ColumnValues[]
 ): Promise<void> {
   if (!rows[0]) {
     return;

@@ -6,7 +6,7 @@ import type { SqlConnection, SqlReader } from '@/services/types';
 import { upsertCatalogRow } from './catalog';
 import type { Database } from './database';
 import { deleteDraftRow } from './drafts';
-import type { Row } from './rows';
+import type { StoredRow } from './rows';
 
 export type SweetInput = Omit<Sweet, 'archived' | 'createdAt' | 'updatedAt'>;
 
@@ -22,13 +22,13 @@ const SELECT_SWEETS = `
     unit_value AS unitValue, archived, created_at AS createdAt, updated_at AS updatedAt
   FROM sweet`;
 
-function toSweet(row: Row<Sweet>): Sweet {
+function toSweet(row: StoredRow<Sweet>): Sweet {
   return { ...row, archived: row.archived === 1 };
 }
 
 /** Lists every sweet by name, including archived ones. */
 export async function listSweets(reader: SqlReader): Promise<Sweet[]> {
-  const rows = await reader.query<Row<Sweet>>(`${SELECT_SWEETS} ORDER BY name_key`);
+  const rows = await reader.query<StoredRow<Sweet>>(`${SELECT_SWEETS} ORDER BY name_key`);
   return rows.map(toSweet);
 }
 
@@ -40,7 +40,7 @@ export async function countSweets(reader: SqlReader): Promise<number> {
 }
 
 export async function getSweet(reader: SqlReader, id: string): Promise<Sweet | null> {
-  const [row] = await reader.query<Row<Sweet>>(`${SELECT_SWEETS} WHERE id = ?`, [id]);
+  const [row] = await reader.query<StoredRow<Sweet>>(`${SELECT_SWEETS} WHERE id = ?`, [id]);
   return row ? toSweet(row) : null;
 }
 

@@ -4,11 +4,11 @@ import type { SqlReader } from '@/services/types';
 
 import { upsertCatalogRow } from './catalog';
 import type { Database } from './database';
-import type { Row } from './rows';
+import type { StoredRow } from './rows';
 
 /** Lists every reason, including archived ones: the built-in four, then the rest by name. */
 export async function listWasteReasons(reader: SqlReader): Promise<WasteReason[]> {
-  const rows = await reader.query<Row<WasteReason>>(
+  const rows = await reader.query<StoredRow<WasteReason>>(
     `SELECT id, name, built_in AS builtIn, archived, updated_at AS updatedAt
      FROM waste_reason
      ORDER BY built_in DESC, iif(built_in, id, name_key)`

@@ -38,6 +38,7 @@ export function useDatabaseMutation<Input, Result>(
     },
     onError: (error, input) => {
       if (!handleError?.(error, input)) {
+        console.warn('Failed to write to the database', error);
         showToast(t('common.storageError'), { tone: 'error' });
       }
     },

@@ -6,7 +6,7 @@ import type { Database } from '@/db/database';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { DRAFTS_QUERY_KEY } from './useFormDraft';
 
-/** Runs `load` once for a form opened from `source`. It returns `null` if the record is gone. */
+/** Runs `load` once for a form opened from `source`. It returns `null` if the record does not exist. */
 export function useInitialForm<InitialForm>(
   source: object,
   load: (database: Database) => Promise<InitialForm | null>

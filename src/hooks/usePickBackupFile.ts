@@ -26,7 +26,8 @@ export function usePickBackupFile(): () => Promise<void> {
         usePickedBackup.setState(({ pickCount }) => ({ file, pickCount: pickCount + 1 }));
         router.navigate('/backup/import');
       }
-    } catch {
+    } catch (error) {
+      console.warn('Failed to pick a document', error);
       showToast(t('backup.problems.unreadable'), { tone: 'error' });
     } finally {
       isPickingRef.current = false;

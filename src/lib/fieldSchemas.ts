@@ -1,9 +1,10 @@
 import type { TFunction } from 'i18next';
 import { string, type StringSchema, type TestContext } from 'yup';
 
+import { MAX_NAME_LENGTH } from './limits';
 import { findByName, type NamedRecord } from './names';
 import type { DecimalError, DecimalResult } from './quantity';
-import { cleanName, cleanText, countCharacters, MAX_NAME_LENGTH } from './text';
+import { cleanName, cleanText, countCharacters } from './text';
 
 function formatDecimalError(t: TFunction, error: DecimalError): string {
   switch (error.code) {

@@ -4,20 +4,20 @@ import { enIN } from 'date-fns/locale/en-IN';
 import { hi } from 'date-fns/locale/hi';
 import { parseISO } from 'date-fns/parseISO';
 
-import { CATALOGS, type Language } from '@/i18n/catalogs';
+import { TRANSLATIONS, type Language } from '@/i18n/translations';
 
 import { getWrittenTime } from './dates';
 import { convertToLatinDigits } from './digits';
 import type { DeviceLocale } from './locale';
+import { MINOR_UNITS_PER_UNIT } from './money';
 import { type NamedRecord, translateName } from './names';
+import { PERMILLE_PER_PERCENT } from './percent';
 import { convertToUnits } from './quantity';
 import type { LocalDate, LocalDateTime, MinorUnits, Permille, Thousandths } from './types';
 import type { Unit } from './units';
-import { PERMILLE_PER_PERCENT } from './yield';
 
 /** Shown instead of a figure that does not exist. */
 export const MISSING_FIGURE = '—';
-export const MINOR_UNITS_PER_UNIT = 100;
 
 const DATE_LOCALES: Record<Language, Locale> = { en: enIN, hi };
 
@@ -76,7 +76,7 @@ export function createFormatters(
   locale: DeviceLocale,
   currency: string
 ): Formatters {
-  const { units, timePattern } = CATALOGS[language].common;
+  const { units, timePattern } = TRANSLATIONS[language].common;
   const dateOptions = { locale: DATE_LOCALES[language] };
   const formatNumber = createNumberFormatter(locale, 0, 3);
   const formatTenths = createNumberFormatter(locale, 1, 1);

@@ -22,7 +22,7 @@ const CONVERSIONS: Record<IngredientUnit, { baseUnit: BaseUnit; factor: number }
 
 const LARGE_UNITS: Record<BaseUnit, IngredientUnit> = { g: 'kg', ml: 'l', pcs: 'pcs' };
 
-type IngredientRow = Pick<BatchIngredient, 'ingredientId' | 'amount' | 'unit'>;
+type IngredientAmount = Pick<BatchIngredient, 'ingredientId' | 'amount' | 'unit'>;
 
 /** The exact sum of one ingredient in one dimension: mass, volume or pieces. */
 export interface IngredientTotal {
@@ -32,7 +32,7 @@ export interface IngredientTotal {
 }
 
 /** Sums `rows` per ingredient and dimension: mass, then volume, then pieces, largest first. */
-export function calculateIngredientTotals(rows: IngredientRow[]): IngredientTotal[] {
+export function calculateIngredientTotals(rows: IngredientAmount[]): IngredientTotal[] {
   const rowsByBaseUnit = groupBy(rows, (row) => CONVERSIONS[row.unit].baseUnit);
 
   return BASE_UNITS.flatMap((unit) => {

@@ -1,6 +1,6 @@
 import type { Day } from 'date-fns';
 
-import { type Language, LANGUAGES } from '@/i18n/catalogs';
+import { type Language, LANGUAGES } from '@/i18n/translations';
 
 import type { DecimalSeparator } from './quantity';
 

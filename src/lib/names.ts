@@ -1,4 +1,4 @@
-import { CATALOGS, type Language, LANGUAGES } from '@/i18n/catalogs';
+import { TRANSLATIONS, type Language, LANGUAGES } from '@/i18n/translations';
 
 import { SEED_INGREDIENTS, SEED_REASONS } from './seedRecords';
 import { createNameKey, createSearchKey } from './text';
@@ -11,7 +11,7 @@ const SEED_RECORDS = [...SEED_REASONS, ...SEED_INGREDIENTS];
 /** Returns the name to display. A seed record is translated until the user renames it. */
 export function translateName(record: NamedRecord, language: Language): string {
   const seed = SEED_RECORDS.find(({ id, name }) => id === record.id && name === record.name);
-  return seed ? CATALOGS[language].common.seedNames[seed.name] : record.name;
+  return seed ? TRANSLATIONS[language].common.seedNames[seed.name] : record.name;
 }
 
 function listTranslatedNames(record: NamedRecord): string[] {

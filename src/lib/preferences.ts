@@ -1,4 +1,4 @@
-import type { Language } from '@/i18n/catalogs';
+import type { Language } from '@/i18n/translations';
 
 import type { Permille, Timestamp } from './types';
 

@@ -87,3 +87,8 @@ export function convertToUnits(value: Thousandths): number {
 export function formatDecimalInput(value: Thousandths, decimalSeparator: DecimalSeparator): string {
   return String(convertToUnits(value)).replace('.', decimalSeparator);
 }
+
+/** Returns the smallest quantity that `unit` allows. */
+export function getQuantityStep(unit: Unit): Thousandths {
+  return THOUSANDTHS_PER_UNIT / 10 ** DECIMAL_PLACES[unit];
+}

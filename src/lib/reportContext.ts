@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { createI18n } from '@/i18n';
-import type { Language } from '@/i18n/catalogs';
+import type { Language } from '@/i18n/translations';
 
 import { createFormatters, type Formatters } from './formatters';
 import { type DeviceLocale, resolveLanguage } from './locale';

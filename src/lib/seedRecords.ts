@@ -1,4 +1,5 @@
-/** The ids are fixed, so merging the backups of two installations creates no duplicates. */
+// The records that migration 1 inserts, so they must not change. Their ids are fixed, and merging
+// the backups of two installations therefore creates no duplicates.
 export const SEED_REASONS = [
   { id: '00000000-0000-4000-8000-000000000001', name: 'Trimmings' },
   { id: '00000000-0000-4000-8000-000000000002', name: 'Overcooking' },

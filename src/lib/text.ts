@@ -1,8 +1,3 @@
-export const MAX_NAME_LENGTH = 60;
-export const MAX_DESCRIPTION_LENGTH = 500;
-export const MAX_BATCH_NOTES_LENGTH = 500;
-export const MAX_WASTE_NOTE_LENGTH = 200;
-
 /** Counts code points, as SQLite's `length` does. */
 export function countCharacters(text: string): number {
   return Array.from(text).length;

@@ -28,7 +28,7 @@ export function sumWasteValues(batches: ValuedWaste[]): WasteValueTotal | null {
 
 /**
  * Returns the `unitValue` for a batch of `sweet` in `unit`. A `storedBatch` keeps its value while
- * its sweet and unit are unchanged, so a new price does not rewrite history.
+ * its sweet and unit are unchanged, so a new `sweet.unitValue` does not affect it.
  */
 export function resolveUnitValue(
   sweet: Pick<Sweet, 'id' | 'defaultUnit' | 'unitValue'>,

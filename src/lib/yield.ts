@@ -6,8 +6,6 @@ import { scaleRounded } from './arithmetic';
 import type { BatchSummary, LocalDate, Permille, Thousandths } from './types';
 import { BATCH_UNITS, type BatchUnit } from './units';
 
-export const PERMILLE_PER_PERCENT = 10;
-
 export interface YieldFigures {
   produced: Thousandths;
   totalWaste: Thousandths;

@@ -44,7 +44,7 @@ export function AppPressable({
         hasShadow && styles.shadow,
         style,
         pressed && (hasShadow ? styles.pressedShadow : styles.pressed),
-        disabled && styles.disabled,
+        disabled && !pressableProps['aria-busy'] && styles.disabled,
       ]}
       {...pressableProps}
     />

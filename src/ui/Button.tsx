@@ -16,8 +16,6 @@ const EXTRA_HEIGHTS = { small: 0, medium: 8, large: 16 };
 interface ButtonProps {
   label: string;
   onPress: () => void;
-  /** Replaces `label` for screen readers, where the label alone is ambiguous. */
-  accessibilityLabel?: string;
   icon?: LucideIcon;
   variant?: ButtonVariant;
   size?: keyof typeof EXTRA_HEIGHTS;
@@ -32,7 +30,6 @@ interface ButtonProps {
 export function Button({
   label,
   onPress,
-  accessibilityLabel = label,
   icon,
   variant = 'primary',
   size = 'medium',
@@ -51,7 +48,7 @@ export function Button({
 
   return (
     <AppPressable
-      label={accessibilityLabel}
+      label={label}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       hasShadow={variant === 'primary'}

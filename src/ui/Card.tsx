@@ -3,8 +3,8 @@ import { View, type ViewProps } from 'react-native';
 
 import { borderWidths, radii, shadowOffsets, spacing } from '@/theme';
 
-import { AppText } from './AppText';
 import { Row } from './Flex';
+import { SectionHeading } from './SectionHeading';
 import { getShadowStyle } from './shadow';
 import { createStylesHook } from './ThemeProvider';
 
@@ -30,9 +30,7 @@ export function Card({
     <View style={[styles.outlined, styles[variant], style]} {...viewProps}>
       {title !== undefined && (
         <Row gap="sm" justify="space-between" wrap>
-          <AppText role="heading" variant="titleSmall">
-            {title}
-          </AppText>
+          <SectionHeading>{title}</SectionHeading>
           {accessory}
         </Row>
       )}

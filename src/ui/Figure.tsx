@@ -44,18 +44,20 @@ export function Figure({ value, unit, variant = 'figureSmall', color }: FigurePr
 
 interface LabeledFigureProps extends FigureProps {
   label: string;
-  labelColor?: ColorName;
+
   align?: ViewStyle['alignItems'];
 }
 
 /** A `Figure` under its label. A screen reader reads both as one element. */
 export function LabeledFigure({
   label,
-  labelColor = 'textSecondary',
+
   align,
   variant = 'figureMedium',
   ...figure
 }: LabeledFigureProps): ReactNode {
+  // `textSecondary` has too little contrast on a primary card.
+  const labelColor = figure.color === 'onPrimary' ? 'onPrimary' : 'textSecondary';
   const accessibilityLabel = `${label}: ${figure.value} ${figure.unit ?? ''}`.trimEnd();
 
   return (

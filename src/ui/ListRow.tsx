@@ -11,8 +11,7 @@ import { createStylesHook } from './ThemeProvider';
 interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
   title: string;
   subtitle?: string;
-  /** The accessibility label of a pressable row. */
-  label?: string;
+  accessibilityLabel?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
   onPress?: () => void;
@@ -21,7 +20,7 @@ interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'>
 export function ListRow({
   title,
   subtitle,
-  label = title,
+  accessibilityLabel = title,
   leading,
   trailing,
   onPress,
@@ -47,7 +46,12 @@ export function ListRow({
     return <View style={styles.row}>{content}</View>;
   }
   return (
-    <AppPressable label={label} onPress={onPress} style={styles.row} {...accessibilityProps}>
+    <AppPressable
+      label={accessibilityLabel}
+      onPress={onPress}
+      style={styles.row}
+      {...accessibilityProps}
+    >
       {content}
     </AppPressable>
   );

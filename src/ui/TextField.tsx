@@ -6,6 +6,7 @@ import { spacing } from '@/theme';
 import { AppText } from './AppText';
 import { BaseInput, type BaseInputProps } from './BaseInput';
 import { FieldError } from './FieldError';
+import { FieldLabel } from './FieldLabel';
 import { Column } from './Flex';
 import { useInputStyles } from './inputStyles';
 
@@ -38,11 +39,7 @@ export function TextField({
 
   return (
     <Column gap="sm">
-      {!isLabelHidden && (
-        <AppText aria-hidden variant="overline" color="textSecondary">
-          {inputProps.label}
-        </AppText>
-      )}
+      {!isLabelHidden && <FieldLabel>{inputProps.label}</FieldLabel>}
       <View
         style={[
           inputStyles.box,

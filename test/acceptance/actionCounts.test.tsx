@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { getFocusedInputLabel, insertFullBatch, listStoredBatches } from '@test/batchForm';
-import { insertTestSweet } from '@test/builders';
+import { getFocusedInputLabel, listStoredBatches } from '@test/batchForm';
+import { insertFullBatch, insertTestSweet } from '@test/builders';
 import { fillField, pressButton } from '@test/interactions';
 import { renderApp, WINDOW_SIZES } from '@test/renderApp';
 
@@ -66,7 +66,7 @@ it.each([
   }).toEqual(expected);
 });
 
-it('logs the batch of check 3 with no history in 10 actions', async () => {
+it('logs a first batch with two waste rows and one ingredient in 10 actions', async () => {
   await renderApp({ seed: insertTestSweet });
 
   const actionCount = await countActions([

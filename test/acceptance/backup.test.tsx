@@ -28,7 +28,7 @@ async function openSettings() {
   };
 }
 
-it('check 9: a deleted batch returns after Replace with the earlier export', async () => {
+it('a deleted batch returns after Replace with the earlier export', async () => {
   const { services, readData } = await openSettings();
   const expectedData = await readData();
   await pressExport();
@@ -54,7 +54,7 @@ it('check 9: a deleted batch returns after Replace with the earlier export', asy
 it.each([
   ['a file that is not JSON', 'Kaju Katli, 200', /^It is not a JSON/],
   ['a wrong format value', buildFile({ format: 'recipes' }), /^It is not a Chashni backup/],
-])('check 10: %s is not recognised and changes no data', async (_name, content, cause) => {
+])('%s is not recognised and changes no data', async (_name, content, cause) => {
   const { services, readData } = await openSettings();
   const expectedData = await readData();
 

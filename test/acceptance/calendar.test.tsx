@@ -5,7 +5,7 @@ import { pressControl } from '@test/interactions';
 import { renderApp, WINDOW_SIZES } from '@test/renderApp';
 
 it.each(['phone', 'landscapeTablet'] as const)(
-  "check 6: an earlier marked day lists only that day's batches and totals (%s)",
+  "an earlier marked day lists only that day's batches and totals (%s)",
   async (device) => {
     await renderApp({
       windowSize: WINDOW_SIZES[device],
@@ -23,7 +23,7 @@ it.each(['phone', 'landscapeTablet'] as const)(
     await pressControl('radio', 'Tuesday 5 January, 1 batch');
 
     expect(screen.getByRole('button', { name: /^Peda, 9:00 am, 80 pcs/ })).toBeOnTheScreen();
-    expect(screen.queryByText('Kaju Katli')).toBeNull();
+    expect(screen.queryByText('Kaju Katli')).not.toBeOnTheScreen();
     expect(
       screen.getByLabelText('pcs: produced 80, waste 23, net yield 57, 28.8% waste')
     ).toBeOnTheScreen();

@@ -50,7 +50,7 @@ function listPaths(chartTitle: string, testID: string): string[] {
     .map((path) => path.props.d);
 }
 
-it('check 7: the bar chart shows 7 days', async () => {
+it('the bar chart shows 7 days', async () => {
   await openSevenDays();
 
   expect(listButtonLabels('Each day, pcs')).toEqual([
@@ -66,7 +66,7 @@ it('check 7: the bar chart shows 7 days', async () => {
   expect(listPaths('Each day, pcs', 'waste-bar')).toHaveLength(5);
 });
 
-it('check 7: the bar chart then shows 14 days', async () => {
+it('the bar chart then shows 14 days', async () => {
   await openSevenDays();
 
   await pressControl('radio', '14 days');
@@ -75,13 +75,13 @@ it('check 7: the bar chart then shows 14 days', async () => {
   expect(listPaths('Each day, pcs', 'produced-bar')).toHaveLength(10);
 });
 
-it('check 7: the waste % line of 7 days has the expected values', async () => {
+it('the waste % line of 7 days has the expected values', async () => {
   await openSevenDays();
 
   expect(listButtonLabels('Daily waste %')).toEqual(EXPECTED_LAST_SEVEN_DAYS);
 });
 
-it('check 7: the waste % line of 14 days has the expected values', async () => {
+it('the waste % line of 14 days has the expected values', async () => {
   await openSevenDays();
 
   await pressControl('radio', '14 days');
@@ -98,7 +98,7 @@ it('check 7: the waste % line of 14 days has the expected values', async () => {
   ]);
 });
 
-it('check 7: the waste % line is drawn at those values, with a gap on 4 January', async () => {
+it('the waste % line is drawn at those values, with a gap on 4 January', async () => {
   await openSevenDays();
 
   const [path] = listPaths('Daily waste %', 'waste-line');

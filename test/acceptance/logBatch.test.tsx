@@ -5,14 +5,14 @@ import { countRows } from '@test/database';
 import { fillField, pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 
-it('check 1: a first launch shows the empty Dashboard with a prompt to add a sweet', async () => {
+it('a first launch shows the empty Dashboard with a prompt to add a sweet', async () => {
   await renderApp();
 
   expect(screen.getByText('No batches today')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Add sweet' })).toBeOnTheScreen();
 });
 
-it('check 3: 200 pcs with waste of 10 and 6 show as 200, 16, 184 and 8.0%', async () => {
+it('200 pcs with waste of 10 and 6 show as 200, 16, 184 and 8.0%', async () => {
   await openNewBatchForm();
 
   await fillField('Quantity produced', '200');
@@ -30,7 +30,7 @@ it('check 3: 200 pcs with waste of 10 and 6 show as 200, 16, 184 and 8.0%', asyn
   ).toHaveTextContent('pcs200161848.0%');
 });
 
-it('check 4: waste of 60 from 50 produced blocks Save with an error on waste', async () => {
+it('waste of 60 from 50 produced blocks Save with an error on waste', async () => {
   const { connection } = await openNewBatchForm();
 
   await fillField('Quantity produced', '50');
@@ -42,7 +42,7 @@ it('check 4: waste of 60 from 50 produced blocks Save with an error on waste', a
   expect(await countRows(connection, 'batch')).toBe(0);
 });
 
-it('check 5: 12.5 pcs is an error', async () => {
+it('12.5 pcs is an error', async () => {
   await openNewBatchForm();
 
   await fillField('Quantity produced', '12.5');

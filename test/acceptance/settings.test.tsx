@@ -6,7 +6,7 @@ import { renderApp } from '@test/renderApp';
 it.each([
   ['Waste reasons: 4', ['Trimmings', 'Overcooking', 'Breakage', 'Other']],
   ['Ingredients: 6', ['Besan', 'Ghee', 'Mawa', 'Milk', 'Spices', 'Sugar']],
-])('check 1: after a first launch, Settings lists "%s"', async (rowLabel, expectedNames) => {
+])('after a first launch, Settings lists "%s"', async (rowLabel, expectedNames) => {
   await renderApp();
 
   await pressButton('Settings');

@@ -24,7 +24,7 @@ async function denyCameraInNewForm() {
   return app;
 }
 
-it('check 2: a sweet with a library photo appears in the catalog with its thumbnail', async () => {
+it('a sweet with a library photo appears in the catalog with its thumbnail', async () => {
   const { services } = await renderApp({ route: '/sweets' });
   mockPickedPhoto(services, 'katli photo');
 
@@ -41,14 +41,14 @@ it('check 2: a sweet with a library photo appears in the catalog with its thumbn
   expect(String(services.files.getContent(thumbnailUri!))).toBe('katli photo');
 });
 
-it('check 8: a sweet with a batch offers Archive and no Delete', async () => {
+it('a sweet with a batch offers Archive and no Delete', async () => {
   await openUsedSweet();
 
   expect(screen.getByRole('button', { name: 'Archive' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Delete' })).not.toBeOnTheScreen();
 });
 
-it('check 8: the history still shows the name of an archived sweet', async () => {
+it('the history still shows the name of an archived sweet', async () => {
   await openUsedSweet();
 
   await pressButton('Archive');
@@ -57,7 +57,7 @@ it('check 8: the history still shows the name of an archived sweet', async () =>
   expect(screen.getByRole('button', { name: /^Kaju Katli, 2:40 pm/ })).toBeOnTheScreen();
 });
 
-it('check 8: the picker hides an archived sweet', async () => {
+it('the picker hides an archived sweet', async () => {
   await openUsedSweet();
 
   await pressButton('Archive');
@@ -68,7 +68,7 @@ it('check 8: the picker hides an archived sweet', async () => {
   expect(screen.queryByRole('button', { name: 'Kaju Katli' })).not.toBeOnTheScreen();
 });
 
-it('check 12: a denied camera permission shows how to enable it', async () => {
+it('a denied camera permission shows how to enable it', async () => {
   await denyCameraInNewForm();
 
   expect(
@@ -76,7 +76,7 @@ it('check 12: a denied camera permission shows how to enable it', async () => {
   ).toBeOnTheScreen();
 });
 
-it('check 12: the explanation opens the system settings', async () => {
+it('the explanation opens the system settings', async () => {
   const { services } = await denyCameraInNewForm();
 
   await pressButton('Open device settings');
@@ -84,7 +84,7 @@ it('check 12: the explanation opens the system settings', async () => {
   expect(services.photos.openPermissionSettings).toHaveBeenCalledTimes(1);
 });
 
-it('check 12: the sweet saves without a photo after the camera was denied', async () => {
+it('the sweet saves without a photo after the camera was denied', async () => {
   const { connection } = await denyCameraInNewForm();
 
   await fillField('Name', 'Kaju Katli');

@@ -1,7 +1,8 @@
 // Each reader returns one field of a parsed JSON object in its stored form, or throws
 // `BackupFileError`. Without a JIT, a schema library costs more per record than parsing does.
+import { MAX_NAME_LENGTH } from '@/lib/limits';
 import { type DecimalError, parseDecimal } from '@/lib/quantity';
-import { cleanName, cleanText, countCharacters, MAX_NAME_LENGTH } from '@/lib/text';
+import { cleanName, cleanText, countCharacters } from '@/lib/text';
 import type { Thousandths } from '@/lib/types';
 
 import { BackupFileError, type FileProblemCode } from './errors';

@@ -1,9 +1,8 @@
 // The top-level fields of a backup file.
-import { convertToUnits, THOUSANDTHS_PER_UNIT } from '@/lib/quantity';
-import { MAX_CURRENCY_LENGTH, MAX_WASTE_TARGET } from '@/lib/shopLimits';
-import { MAX_NAME_LENGTH } from '@/lib/text';
+import { MAX_WASTE_TARGET, MAX_NAME_LENGTH, MAX_CURRENCY_LENGTH } from '@/lib/limits';
+import { PERCENT_DECIMAL_PLACES, THOUSANDTHS_PER_PERMILLE } from '@/lib/percent';
+import { convertToUnits } from '@/lib/quantity';
 import type { Permille, Timestamp } from '@/lib/types';
-import { PERMILLE_PER_PERCENT } from '@/lib/yield';
 
 import type { ShopSettings } from '../shop';
 import { parseTimestamp } from './dateTimes';
@@ -48,7 +47,7 @@ function readWasteTarget(fields: JsonObject): Permille | null {
     return null;
   }
 
-  const target = (readDecimal(fields, field, 1) * PERMILLE_PER_PERCENT) / THOUSANDTHS_PER_UNIT;
+  const target = readDecimal(fields, field, PERCENT_DECIMAL_PLACES) / THOUSANDTHS_PER_PERMILLE;
   if (target > MAX_WASTE_TARGET) {
     throw new BackupFileError({ code: 'outOfRange', field, value: fields[field] });
   }

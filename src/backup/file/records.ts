@@ -1,9 +1,12 @@
 // Converts the records of a backup file to stored records. Each parser throws `BackupFileError`.
-import { MAX_BATCH_ROW_COUNT } from '@/lib/batchLimits';
-import { MINOR_UNITS_PER_UNIT } from '@/lib/formatters';
-import { THOUSANDTHS_PER_UNIT } from '@/lib/quantity';
+import {
+  MAX_DESCRIPTION_LENGTH,
+  MAX_WASTE_NOTE_LENGTH,
+  MAX_BATCH_ROW_COUNT,
+  MAX_BATCH_NOTES_LENGTH,
+} from '@/lib/limits';
+import { MONEY_DECIMAL_PLACES, THOUSANDTHS_PER_MINOR_UNIT } from '@/lib/money';
 import { EPOCH_TIMESTAMP, SEED_REASONS } from '@/lib/seedRecords';
-import { MAX_BATCH_NOTES_LENGTH, MAX_DESCRIPTION_LENGTH, MAX_WASTE_NOTE_LENGTH } from '@/lib/text';
 import type {
   Batch,
   BatchIngredient,
@@ -34,8 +37,6 @@ import {
   readText,
 } from './fields';
 
-const MONEY_DECIMAL_PLACES = 2;
-
 /** A record without `updatedAt` is never newer than the device's. */
 function readUpdatedAt(object: JsonObject): Timestamp {
   return hasField(object, 'updatedAt')
@@ -47,8 +48,7 @@ function readUnitValue(object: JsonObject): MinorUnits | null {
   if (!hasField(object, 'unitValue')) {
     return null;
   }
-  const thousandths = readDecimal(object, 'unitValue', MONEY_DECIMAL_PLACES);
-  return (thousandths * MINOR_UNITS_PER_UNIT) / THOUSANDTHS_PER_UNIT;
+  return readDecimal(object, 'unitValue', MONEY_DECIMAL_PLACES) / THOUSANDTHS_PER_MINOR_UNIT;
 }
 
 function parseCatalogRecord(object: JsonObject, nameField: string): CatalogRecord {

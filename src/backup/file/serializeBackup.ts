@@ -1,7 +1,7 @@
-import { MINOR_UNITS_PER_UNIT } from '@/lib/formatters';
+import { MINOR_UNITS_PER_UNIT } from '@/lib/money';
+import { PERMILLE_PER_PERCENT } from '@/lib/percent';
 import { convertToUnits } from '@/lib/quantity';
 import type { Batch, MinorUnits, Sweet, Timestamp, WasteReason } from '@/lib/types';
-import { PERMILLE_PER_PERCENT } from '@/lib/yield';
 
 import type { Shop, ShopSettings } from '../shop';
 import { type Collection, FILE_SCHEMA_VERSION, FORMAT_NAME } from './format';

@@ -50,7 +50,7 @@ describe('a file with only the required fields', () => {
   });
 });
 
-describe('another spelling of a file', () => {
+describe('an equivalent serialization', () => {
   it.each([
     ['a BOM', `\ufeff${MONTH_TEXT}`],
     ['indentation', JSON.stringify(MONTH, null, 2)],

@@ -8,7 +8,7 @@ import {
 import type { SqlReader } from '@/services/types';
 
 import { getShop, type Shop } from '../shop';
-import { compareRecords } from './mergeCatalog';
+import { compareRecords } from './compareRecords';
 import { findOmittedCurrency, hasConflictingSettings } from './mergeSettings';
 import type { ImportPreview, ImportSource, RecordDifferences, ShopOverview } from './types';
 

@@ -71,13 +71,13 @@ async function runWithFailures(
   const device = await createDeviceWithSnapshot();
   await device.database.close();
 
-  let isArmed = false;
+  let isInjectionEnabled = false;
   let writeCount = 0;
   function guardWrite<Arguments extends unknown[], Result>(
     write: (...args: Arguments) => Promise<Result>
   ) {
     return async (...args: Arguments) => {
-      if (isArmed && shouldFail(writeCount++)) {
+      if (isInjectionEnabled && shouldFail(writeCount++)) {
         throw new Error('Injected write failure');
       }
       return write(...args);
@@ -103,7 +103,7 @@ async function runWithFailures(
   };
   const database = await openDatabase(sqlite);
 
-  isArmed = true;
+  isInjectionEnabled = true;
   const [result] = await Promise.allSettled([operation({ ...device, sqlite, files, database })]);
   await database.close();
 

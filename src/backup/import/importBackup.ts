@@ -5,7 +5,7 @@ import type { PickedDocument } from '@/services/types';
 
 import { type BackupStorage, operationMutex, type OperationOptions } from '../operation';
 import { getShop } from '../shop';
-import { deleteUnusedFiles, tolerateFailure } from '../storageCleanup';
+import { deleteUnusedFiles, logDeletionFailure } from '../storageCleanup';
 import { applyImport } from './applyImport';
 import { compareShops, createPreview } from './compareShops';
 import { stageFile } from './stageFile';
@@ -28,7 +28,10 @@ async function openSource(
     try {
       return await stageFile(storage, input.file, options);
     } finally {
-      await tolerateFailure(storage.files.deleteTemporaryFile(input.file.uri), 'the picked copy');
+      await logDeletionFailure(
+        storage.files.deleteTemporaryFile(input.file.uri),
+        'the picked copy'
+      );
     }
   }
 

@@ -1,29 +1,10 @@
 import keyBy from 'lodash/keyBy';
 
 import type { Catalog } from '@/db/backup/catalogRows';
-import type { RecordDifference } from '@/db/backup/sourceDatabase';
 import type { CatalogRecord, Sweet } from '@/lib/types';
 
 import type { Rename } from './types';
-import { resolveNameClashes } from './uniqueNames';
-
-export function compareRecords(
-  incoming: CatalogRecord[],
-  stored: CatalogRecord[]
-): RecordDifference {
-  const storedById = keyBy(stored, 'id');
-  const pairs = incoming.flatMap(({ id, updatedAt }) => {
-    const storedRecord = storedById[id];
-    return storedRecord ? [{ incomingAt: updatedAt, storedAt: storedRecord.updatedAt }] : [];
-  });
-
-  return {
-    sourceOnlyCount: incoming.length - pairs.length,
-    deviceOnlyCount: stored.length - pairs.length,
-    newerCount: pairs.filter(({ incomingAt, storedAt }) => incomingAt > storedAt).length,
-    olderCount: pairs.filter(({ incomingAt, storedAt }) => incomingAt < storedAt).length,
-  };
-}
+import { resolveNameConflicts } from './uniqueNames';
 
 /** Returns the `incoming` records that are new or newer, with names that are free in `stored`. */
 function mergeRecords<Model extends CatalogRecord>(
@@ -38,7 +19,7 @@ function mergeRecords<Model extends CatalogRecord>(
 
   const newerById = keyBy(newer, 'id');
   const keptNames = stored.filter(({ id }) => !newerById[id]).map(({ name }) => name);
-  const renames = resolveNameClashes(newer, keptNames);
+  const renames = resolveNameConflicts(newer, keptNames);
 
   const renamesById = keyBy(renames, 'id');
   const records = newer.map((record) => ({

@@ -37,7 +37,7 @@ describe('Replace', () => {
     );
   });
 
-  it('previews what it removes and puts back', async () => {
+  it('previews what it removes and reverts', async () => {
     const device = await createTestDevice(DEVICE_FILE);
 
     const { preview } = await importFile(device, buildFile(), 'replace');

@@ -156,7 +156,7 @@ describe('Replace', () => {
     expect(await getPreferences(device.database)).toMatchObject({ language: 'hi', theme: 'dark' });
   });
 
-  it('counts a batch that would lose its value as put back', async () => {
+  it('counts a batch that would lose its value as reverted', async () => {
     const device = await createTestDevice(
       buildFile({ batches: [buildFileBatch({ unitValue: 12 })] })
     );

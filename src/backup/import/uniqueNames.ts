@@ -1,5 +1,6 @@
+import { MAX_NAME_LENGTH } from '@/lib/limits';
 import type { NamedRecord } from '@/lib/names';
-import { createNameKey, MAX_NAME_LENGTH } from '@/lib/text';
+import { createNameKey } from '@/lib/text';
 
 import type { Rename } from './types';
 
@@ -10,7 +11,7 @@ function appendSuffix(name: string, suffixNumber: number): string {
 }
 
 /** Lists the renames that make `records` unique among themselves and among `reservedNames`. */
-export function resolveNameClashes(records: NamedRecord[], reservedNames: string[]): Rename[] {
+export function resolveNameConflicts(records: NamedRecord[], reservedNames: string[]): Rename[] {
   const usedKeys = new Set(reservedNames.map(createNameKey));
   const lastSuffixNumbers = new Map<string, number>();
 
@@ -22,9 +23,9 @@ export function resolveNameClashes(records: NamedRecord[], reservedNames: string
   }
 
   // Free names are reserved first, so that a suffix never takes the name of a later record.
-  const clashingRecords = records.filter((record) => !reserveName(record.name));
+  const conflictingRecords = records.filter((record) => !reserveName(record.name));
 
-  return clashingRecords.map(({ id, name }) => {
+  return conflictingRecords.map(({ id, name }) => {
     let suffixNumber = lastSuffixNumbers.get(name) ?? 2;
     while (!reserveName(appendSuffix(name, suffixNumber))) {
       suffixNumber++;

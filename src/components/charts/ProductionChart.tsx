@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatters } from '@/hooks/useFormatters';
-import { THOUSANDTHS_PER_UNIT } from '@/lib/quantity';
-import { DECIMAL_PLACES } from '@/lib/units';
+import { getQuantityStep } from '@/lib/quantity';
 import type { DayTotals } from '@/lib/yield';
 import { spacing } from '@/theme';
 import { Row } from '@/ui/Flex';
@@ -24,7 +23,7 @@ export function ProductionChart(props: ChartProps): ReactNode {
 
   const axisMaximum = calculateAxisMaximum(
     Math.max(...days.map((day) => day.produced)),
-    THOUSANDTHS_PER_UNIT / 10 ** DECIMAL_PLACES[unit]
+    getQuantityStep(unit)
   );
   const formatDayValues = useCallback(
     (day: DayTotals) =>

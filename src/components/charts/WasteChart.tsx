@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import Svg, { Line } from 'react-native-svg';
 
 import { useFormatters } from '@/hooks/useFormatters';
-import { type DayTotals, isAboveTarget, PERMILLE_PER_PERCENT } from '@/lib/yield';
-import { usePreferences } from '@/state/preferences';
+import { PERMILLE_PER_PERCENT } from '@/lib/percent';
+import { type DayTotals, isAboveTarget } from '@/lib/yield';
+import { useWasteTarget } from '@/state/preferences';
 import { useTheme } from '@/ui/ThemeProvider';
 
 import { calculateAxisMaximum, calculateY } from './chartGeometry';
@@ -39,7 +40,7 @@ export function WasteChart(props: ChartProps): ReactNode {
   const { t } = useTranslation();
   const { formatCount, formatPercent } = useFormatters();
   const { colors } = useTheme();
-  const target = usePreferences((preferences) => preferences.wasteTarget);
+  const target = useWasteTarget();
 
   const axisMaximum = calculateAxisMaximum(
     Math.max(target ?? 0, ...days.map((day) => day.wastePermille ?? 0)),

@@ -31,7 +31,7 @@ it('shares the selected day from the Calendar', async () => {
 it('is not offered for a day without batches', async () => {
   await renderApp({ seed: insertTestSweet });
 
-  expect(screen.queryByRole('button', { name: 'Share day' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Share day' })).not.toBeOnTheScreen();
 });
 
 it('opens one share sheet for a double press', async () => {

@@ -38,7 +38,8 @@ export function ShareDayButton({ date, isLabelVisible = false }: ShareDayButtonP
     try {
       const context = createReportContext(usePreferences.getState(), locale);
       await sharing.shareText(formatDailySummary(await loadDailySummary(database, date), context));
-    } catch {
+    } catch (error) {
+      console.warn(`Failed to share the summary of ${date}`, error);
       showToast(t('reports.shareDayFailed'), { tone: 'error' });
     }
   }

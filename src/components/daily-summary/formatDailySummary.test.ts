@@ -26,7 +26,7 @@ async function formatDay(preferences: Partial<Preferences> = {}, date = '2027-01
   );
 }
 
-it('gives totals per unit, sweet and reason, with no trace of a value or target', async () => {
+it('gives totals per unit, sweet and reason, with no value or target', async () => {
   await insertSweetWithBatch(database);
   await insertSweetWithBatch(database, { name: 'Jalebi', defaultUnit: 'kg' });
 

@@ -4,7 +4,7 @@ import type { SqlConnection, SqlReader } from '@/services/types';
 
 import type { CatalogTable } from '../catalog';
 import { listIngredients } from '../ingredients';
-import { type Columns, upsertRows } from '../rows';
+import { type ColumnValues, upsertRows } from '../rows';
 import { listSweets } from '../sweets';
 import { listWasteReasons } from '../wasteReasons';
 
@@ -22,7 +22,7 @@ export async function getCatalog(reader: SqlReader): Promise<Catalog> {
   };
 }
 
-function toSharedColumns(record: CatalogRecord): Columns {
+function toSharedColumns(record: CatalogRecord): ColumnValues {
   return {
     id: record.id,
     name: record.name,
@@ -35,7 +35,7 @@ function toSharedColumns(record: CatalogRecord): Columns {
 async function upsertNamedRows(
   connection: SqlConnection,
   table: CatalogTable,
-  rows: Columns[]
+  rows: ColumnValues[]
 ): Promise<void> {
   // Rows that exchange names would violate UNIQUE. No real key starts with a space.
   await connection.run(

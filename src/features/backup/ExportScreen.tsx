@@ -4,7 +4,8 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { exportBackup, type ExportedFile, shareBackup } from '@/backup/exportBackup';
+import { exportBackup, type ExportedFile } from '@/backup/exportBackup';
+import { shareBackup } from '@/backup/shareBackup';
 import { useCloseRoute } from '@/hooks/useCloseRoute';
 import { useServices } from '@/hooks/useServices';
 import { throwIfAborted } from '@/lib/abort';

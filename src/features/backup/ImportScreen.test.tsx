@@ -37,14 +37,14 @@ async function closePreview() {
 }
 
 /** Returns a promise, and a function that resolves it and renders the results. */
-function createGate() {
-  let resolveGate = noop;
-  const gate = new Promise((resolve) => (resolveGate = resolve));
-  async function openGate() {
-    setTimeout(resolveGate);
+function createDeferred() {
+  let resolvePromise = noop;
+  const promise = new Promise((resolve) => (resolvePromise = resolve));
+  async function resolveDeferred() {
+    setTimeout(resolvePromise);
     await waitUntilIdle();
   }
-  return { gate, openGate };
+  return { promise, resolveDeferred };
 }
 
 describe('picking a file', () => {
@@ -107,32 +107,32 @@ describe('while the file is checked', () => {
 
   async function pauseHalfway() {
     const app = await openSettings();
-    const { gate, openGate } = createGate();
+    const { promise, resolveDeferred } = createDeferred();
     const bytes = Buffer.from(MONTH_FILE);
     const middleIndex = Math.ceil(bytes.length / 2);
     jest.spyOn(app.services.files, 'readChunks').mockImplementation(async function* () {
       yield bytes.subarray(0, middleIndex);
-      await gate;
+      await promise;
       yield bytes.subarray(middleIndex);
     });
     await pickFile(app.services, MONTH_FILE);
-    return { ...app, openGate };
+    return { ...app, resolveDeferred };
   }
 
   it('shows the progress', async () => {
-    const { openGate } = await pauseHalfway();
+    const { resolveDeferred } = await pauseHalfway();
 
     const percent = screen.getByRole('progressbar').props['aria-valuenow'];
-    await openGate();
+    await resolveDeferred();
 
     expect(percent).toBe(50);
   });
 
   it('leaves no row or photo after Cancel', async () => {
-    const { services, connection, openGate } = await pauseHalfway();
+    const { services, connection, resolveDeferred } = await pauseHalfway();
 
     await pressButton('Cancel');
-    await openGate();
+    await resolveDeferred();
 
     expect(await countRows(connection, 'batch')).toBe(1);
     expect(await services.files.listFiles('photos')).toEqual([]);
@@ -205,13 +205,13 @@ describe('importing', () => {
 
   it('cannot be closed while it writes', async () => {
     const { connection, getPathname } = await openPreview(MONTH_FILE);
-    const { gate, openGate } = createGate();
+    const { promise, resolveDeferred } = createDeferred();
     const { run } = connection;
-    connection.run = (...args) => gate.then(() => run(...args));
+    connection.run = (...args) => promise.then(() => run(...args));
     await pressButton('Merge');
 
     await pressButton('Close');
-    await openGate();
+    await resolveDeferred();
 
     expect(getPathname()).toBe('/backup/import');
   });

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import type { Database } from '@/db/database';
 import { savePreferences } from '@/db/preferences';
-import { insertFullBatch, listStoredBatches } from '@test/batchForm';
+import { listStoredBatches } from '@test/batchForm';
+import { insertFullBatch } from '@test/builders';
 import { pressButton, pressButtonTwice } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 
@@ -39,7 +40,8 @@ it('shows the time, waste, ingredients and notes', async () => {
 it('shows no value and no target in a shop that has set neither', async () => {
   await openDetail();
 
-  expect(screen.queryByText(/₹|worth|target/i)).toBeNull();
+  expect(screen.getByLabelText('Net yield: 190 pcs')).toBeOnTheScreen();
+  expect(screen.queryByText(/₹|worth|target/i)).not.toBeOnTheScreen();
 });
 
 it('says in words that a batch is above the target', async () => {

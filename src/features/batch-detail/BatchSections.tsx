@@ -14,6 +14,7 @@ import { Figure } from '@/ui/Figure';
 import { Column, Row } from '@/ui/Flex';
 import { ListCard } from '@/ui/ListCard';
 import { ListRow } from '@/ui/ListRow';
+import { SectionHeading } from '@/ui/SectionHeading';
 
 function SectionRows({
   emptyMessage,
@@ -45,9 +46,7 @@ export function WasteSection({
     <>
       <Row gap="md" justify="space-between" wrap>
         <Column>
-          <AppText role="heading" variant="titleSmall">
-            {t('common.waste')}
-          </AppText>
+          <SectionHeading>{t('common.waste')}</SectionHeading>
           {wasteValue !== null && totalWaste > 0 && (
             <AppText variant="bodySmall" color="textSecondary">
               {t('common.worth', { value: formatMoney(wasteValue) })}
@@ -86,9 +85,7 @@ export function IngredientsSection({
 
   return (
     <>
-      <AppText role="heading" variant="titleSmall">
-        {t('common.ingredients')}
-      </AppText>
+      <SectionHeading>{t('common.ingredients')}</SectionHeading>
       <SectionRows emptyMessage={t('batchDetail.noIngredients')}>
         {batch.ingredients.map((row) => (
           <ListRow
@@ -107,9 +104,7 @@ export function NotesSection({ notes }: { notes: string }): ReactNode {
 
   return (
     <>
-      <AppText role="heading" variant="titleSmall">
-        {t('common.notes')}
-      </AppText>
+      <SectionHeading>{t('common.notes')}</SectionHeading>
       <Card>
         <AppText variant="bodyLarge">{notes}</AppText>
       </Card>

@@ -2,15 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RecordLoader } from '@/components/RecordLoader';
+import { SheetMessage } from '@/components/SheetMessage';
 import { getBatchDetail } from '@/db/batchDetail';
 import { useWasteReasons } from '@/hooks/catalogQueries';
 import { useCloseRoute } from '@/hooks/useCloseRoute';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { calculateBatchYield } from '@/lib/yield';
-import { Button } from '@/ui/Button';
-import { EmptyState } from '@/ui/EmptyState';
 import { Sheet } from '@/ui/sheet/Sheet';
-import { SheetScrollView } from '@/ui/sheet/SheetScrollView';
 
 import { AddWasteForm } from './AddWasteForm';
 
@@ -20,15 +18,10 @@ function NoYieldSheet(): ReactNode {
 
   return (
     <Sheet width="small" title={t('common.addWaste')} onClose={closeRoute}>
-      <SheetScrollView>
-        <EmptyState
-          size="small"
-          title={t('batchForm.nothingLeft.title')}
-          message={t('batchForm.nothingLeft.message')}
-        >
-          <Button label={t('common.goBack')} onPress={closeRoute} />
-        </EmptyState>
-      </SheetScrollView>
+      <SheetMessage
+        title={t('batchForm.nothingLeft.title')}
+        message={t('batchForm.nothingLeft.message')}
+      />
     </Sheet>
   );
 }

@@ -1,17 +1,16 @@
 import { useIsFocused } from 'expo-router';
-import Info from 'lucide-react-native/icons/info';
 import { type ReactNode, useEffect, useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/FormTextField';
+import { OutdatedDraftNotice } from '@/components/OutdatedDraftNotice';
 import { useSweets } from '@/hooks/catalogQueries';
 import { useCloseRoute } from '@/hooks/useCloseRoute';
 import { resolveUnitValue } from '@/lib/wasteValue';
 import type { CreatedSweet } from '@/state/createdSweet';
 import { Card } from '@/ui/Card';
 import { Columns } from '@/ui/Columns';
-import { Notice } from '@/ui/Notice';
 
 import { IngredientsCard } from './fields/IngredientsCard';
 import { ProductionCard } from './fields/ProductionCard';
@@ -78,13 +77,7 @@ export function BatchForm({ initialForm }: { initialForm: InitialBatchForm }): R
         onDiscard={draft.discardDraft}
         onClose={closeRoute}
       >
-        {draftStatus === 'outdated' && (
-          <Notice
-            icon={Info}
-            title={t('common.outdatedDraft.title')}
-            message={t('common.outdatedDraft.message')}
-          />
-        )}
+        {draftStatus === 'outdated' && <OutdatedDraftNotice />}
         <Columns
           isSideBySide={hasTwoColumns}
           first={

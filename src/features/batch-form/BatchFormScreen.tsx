@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { RecordLoader } from '@/components/RecordLoader';
 import { useIngredients, useSweets, useWasteReasons } from '@/hooks/catalogQueries';
+import { useDecimalSeparator } from '@/hooks/useDecimalSeparator';
 import { useInitialForm } from '@/hooks/useInitialForm';
-import { useDecimalSeparator } from '@/hooks/useServices';
 import { LoadingState } from '@/ui/LoadingState';
 
 import { BatchForm } from './BatchForm';

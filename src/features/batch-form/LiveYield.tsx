@@ -3,8 +3,8 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { YieldBar } from '@/components/YieldBar';
+import { useDecimalSeparator } from '@/hooks/useDecimalSeparator';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useDecimalSeparator } from '@/hooks/useServices';
 import { MISSING_FIGURE } from '@/lib/formatters';
 import type { MinorUnits, Thousandths } from '@/lib/types';
 import { calculateWasteValue } from '@/lib/wasteValue';

@@ -7,9 +7,9 @@ import { saveBatch } from '@/db/batchMutations';
 import { useSweets } from '@/hooks/catalogQueries';
 import { useCloseRoute } from '@/hooks/useCloseRoute';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
+import { useDecimalSeparator } from '@/hooks/useDecimalSeparator';
 import { useFormatters } from '@/hooks/useFormatters';
 import { type FormDraft, useFormDraft } from '@/hooks/useFormDraft';
-import { useDecimalSeparator } from '@/hooks/useServices';
 import { playHaptic } from '@/ui/haptics';
 import { showToast } from '@/ui/toast';
 

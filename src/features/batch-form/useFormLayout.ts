@@ -3,7 +3,8 @@ import { useWindowDimensions } from 'react-native';
 import { breakpoints } from '@/theme';
 import { SIDE_PANE_WIDTH } from '@/ui/sheet/Sheet';
 import { useTheme } from '@/ui/ThemeProvider';
-import { useKeyboardLayout, useLayout } from '@/ui/useLayout';
+import { useKeyboardLayout } from '@/ui/useKeyboardLayout';
+import { useLayout } from '@/ui/useLayout';
 
 const MIN_TWO_COLUMN_WIDTH = 760;
 const MIN_KEYPAD_DISPLAY_HEIGHT = 760;

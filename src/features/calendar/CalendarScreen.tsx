@@ -12,7 +12,7 @@ import { Column, Row } from '@/ui/Flex';
 import { Screen, screenContentStyles } from '@/ui/Screen';
 import { useLayout } from '@/ui/useLayout';
 
-import { DaySummary } from './DaySummary';
+import { DayHeader } from './DayHeader';
 import { EmptyDay } from './EmptyDay';
 import { loadCalendarMonth } from './loadCalendarMonth';
 import { MonthCard } from './MonthCard';
@@ -52,7 +52,7 @@ export function CalendarScreen(): ReactNode {
       onPickerYearChange={setPickerYear}
     />
   );
-  const daySummary = <DaySummary date={selectedDate} batches={batches} />;
+  const daySummary = <DayHeader date={selectedDate} batches={batches} />;
   const emptyState = (
     <QueryResult query={query}>{() => <EmptyDay date={selectedDate} today={today} />}</QueryResult>
   );

@@ -8,7 +8,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { LocalDate } from '@/lib/types';
 import { isAboveTarget } from '@/lib/yield';
-import { usePreferences } from '@/state/preferences';
+import { useWasteTarget } from '@/state/preferences';
 import { borderWidths, radii, typography } from '@/theme';
 import { AppPressable } from '@/ui/AppPressable';
 import { AppText } from '@/ui/AppText';
@@ -41,7 +41,7 @@ export function DayCell({ date, day, selection }: DayCellProps): ReactNode {
   const { height: windowHeight } = useWindowDimensions();
   const { colors, targetSize } = useTheme();
   const styles = useStyles();
-  const wasteTarget = usePreferences((preferences) => preferences.wasteTarget);
+  const wasteTarget = useWasteTarget();
 
   const isToday = date === selection.today;
   const isSelected = date === selection.selectedDate;

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useFormatters } from '@/hooks/useFormatters';
 import { addMonthsToDate, getMonthStart } from '@/lib/months';
 import type { LocalDate } from '@/lib/types';
-import { usePreferences } from '@/state/preferences';
+import { useWasteTarget } from '@/state/preferences';
 import { spacing } from '@/theme';
 import { Card } from '@/ui/Card';
 import { Chip } from '@/ui/Chip';
@@ -36,7 +36,7 @@ export function MonthCard({
 }: MonthCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const wasteTarget = usePreferences((preferences) => preferences.wasteTarget);
+  const wasteTarget = useWasteTarget();
 
   const { today, selectedDate, selectDate } = selection;
   const selectedMonth = getMonthStart(selectedDate);

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { BatchList } from '@/components/BatchList';
-import { AppText } from '@/ui/AppText';
 import { Column, Row } from '@/ui/Flex';
 import { screenContentStyles } from '@/ui/Screen';
+import { SectionHeading } from '@/ui/SectionHeading';
 import { useLayout } from '@/ui/useLayout';
 
 import { DraftNotices } from './DraftNotices';
@@ -43,11 +43,7 @@ export function DashboardContent({
       <Column gap="lg">
         {summary}
         {tiles}
-        {hasBatches && (
-          <AppText role="heading" variant="titleSmall">
-            {t('common.batches')}
-          </AppText>
-        )}
+        {hasBatches && <SectionHeading>{t('common.batches')}</SectionHeading>}
       </Column>
     );
     return (

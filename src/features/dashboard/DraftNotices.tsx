@@ -1,14 +1,9 @@
 import { router } from 'expo-router';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  type DeletedDraft,
-  deleteDraftWithPhoto,
-  recoverPendingPhoto,
-  restoreDraftWithPhoto,
-} from '@/db/draftPhotos';
+import { type DeletedDraft, deleteDraftWithPhoto, restoreDraftWithPhoto } from '@/db/draftPhotos';
 import { type Draft, listDrafts } from '@/db/drafts';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -21,19 +16,21 @@ import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { showToast } from '@/ui/toast';
 
+import { usePendingPhotoRecovery } from './usePendingPhotoRecovery';
+
 function DraftNotice({ draft }: { draft: Draft }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
   const { files } = useServices();
-  const restore = useDatabaseMutation((database, deletedDraft: DeletedDraft) =>
+  const restoreMutation = useDatabaseMutation((database, deletedDraft: DeletedDraft) =>
     restoreDraftWithPhoto(database, files, deletedDraft)
   );
-  const discard = useDatabaseMutation(
+  const discardMutation = useDatabaseMutation(
     (database, recordId: string) => deleteDraftWithPhoto(database, files, recordId),
     {
       onSuccess: (deletedDraft) =>
         showToast(t('dashboard.draft.discarded'), {
-          action: { label: t('common.undo'), onPress: () => restore.mutate(deletedDraft) },
+          action: { label: t('common.undo'), onPress: () => restoreMutation.mutate(deletedDraft) },
         }),
     }
   );
@@ -51,7 +48,7 @@ function DraftNotice({ draft }: { draft: Draft }): ReactNode {
         variant="secondary"
         size="small"
         label={t('common.discard')}
-        onPress={() => discard.mutate(draft.recordId)}
+        onPress={() => discardMutation.mutate(draft.recordId)}
       />
       <Button
         grow
@@ -63,26 +60,14 @@ function DraftNotice({ draft }: { draft: Draft }): ReactNode {
   );
 }
 
-/** Offers back each form that was open when the app last stopped. */
+/** Renders a notice for each stored draft whose form is not open. */
 export function DraftNotices(): ReactNode {
-  const { t } = useTranslation();
-  const services = useServices();
   const { data: drafts = [] } = useDatabaseQuery(DRAFTS_QUERY_KEY, listDrafts);
   const openRecordIds = useOpenDrafts(({ recordIds }) => recordIds);
-  const photoRecovery = useDatabaseQuery(
-    ['pendingPhoto'],
-    (database) => recoverPendingPhoto(database, services),
-    { isReadOnce: true }
-  );
-
-  useEffect(() => {
-    if (photoRecovery.isError) {
-      showToast(t('sweets.photo.recoveryFailed'), { tone: 'error' });
-    }
-  }, [photoRecovery.isError, t]);
+  const { isRecovering } = usePendingPhotoRecovery();
 
   // A draft that opens before the recovery ends would lack its photo.
-  if (photoRecovery.isPending) {
+  if (isRecovering) {
     return null;
   }
   return drafts

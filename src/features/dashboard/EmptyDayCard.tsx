@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/theme';
-import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { Row } from '@/ui/Flex';
+import { SectionHeading } from '@/ui/SectionHeading';
 import { useLayout } from '@/ui/useLayout';
 
 import type { WasteTrend } from './loadDashboard';
@@ -31,9 +31,7 @@ export function EmptyDayCard({ trend }: { trend: WasteTrend | null }): ReactNode
       {trend && (
         <Card>
           <Row gap="lg">
-            <AppText role="heading" variant="titleSmall">
-              {t('common.wastePercent')}
-            </AppText>
+            <SectionHeading>{t('common.wastePercent')}</SectionHeading>
             <TrendSparkline trend={trend} color="onWasteContainer" />
           </Row>
         </Card>

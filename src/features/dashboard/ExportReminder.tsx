@@ -13,7 +13,7 @@ import { Notice } from '@/ui/Notice';
 export function ExportReminder(): ReactNode {
   const { t } = useTranslation();
   const today = useCurrentDate();
-  const savePreferences = useSavePreferences();
+  const saveMutation = useSavePreferences();
   const { data: isDue } = useDatabaseQuery(['exportReminder', today], (database) =>
     isExportReminderDue(database, new Date())
   );
@@ -32,9 +32,7 @@ export function ExportReminder(): ReactNode {
         variant="secondary"
         size="small"
         label={t('backup.reminder.dismiss')}
-        onPress={() =>
-          savePreferences.mutate({ exportReminderDismissedAt: new Date().toISOString() })
-        }
+        onPress={() => saveMutation.mutate({ exportReminderDismissedAt: new Date().toISOString() })}
       />
       <Button
         grow

@@ -1,11 +1,9 @@
-import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { LanguagePicker } from '@/components/LanguagePicker';
+import { AddSweetButton } from '@/components/AddSweetButton';
 import { usePickBackupFile } from '@/hooks/usePickBackupFile';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -16,6 +14,7 @@ import { screenContentStyles } from '@/ui/Screen';
 import { useLayout } from '@/ui/useLayout';
 
 import { DraftNotices } from './DraftNotices';
+import { LanguagePicker } from './LanguagePicker';
 
 /** The Dashboard while the catalog is empty. */
 export function FirstLaunch(): ReactNode {
@@ -30,11 +29,7 @@ export function FirstLaunch(): ReactNode {
       <Column gap="xl" style={[styles.content, hasTwoPanes && styles.sideBySide]}>
         <Card variant="tinted" style={hasTwoPanes && styles.mainPane}>
           <EmptyState title={t('dashboard.noBatches')} message={t('dashboard.firstLaunchMessage')}>
-            <Button
-              icon={Plus}
-              label={t('common.addSweet')}
-              onPress={() => router.navigate('/sweet/new')}
-            />
+            <AddSweetButton />
             <Button
               variant="secondary"
               label={t('backup.restoreBackup')}

@@ -7,8 +7,8 @@ import { SweetTile } from '@/components/SweetTile';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { BatchSummary } from '@/lib/types';
 import { spacing } from '@/theme';
-import { AppText } from '@/ui/AppText';
 import { Column, Row } from '@/ui/Flex';
+import { SectionHeading } from '@/ui/SectionHeading';
 import { useTheme } from '@/ui/ThemeProvider';
 import { useLayout } from '@/ui/useLayout';
 import { useMeasuredWidth } from '@/ui/useMeasuredWidth';
@@ -38,7 +38,7 @@ export function FrequentSweets({ latestBatches }: { latestBatches: BatchSummary[
             name={sweetName}
             photoUri={photoUri}
             subtitle={amount}
-            label={t('dashboard.makeAgainLabel', { name: sweetName, amount })}
+            accessibilityLabel={t('dashboard.makeAgainLabel', { name: sweetName, amount })}
             onPress={() => router.navigate(`/batch/${id}/duplicate`)}
           />
         </View>
@@ -48,9 +48,7 @@ export function FrequentSweets({ latestBatches }: { latestBatches: BatchSummary[
 
   return (
     <Column gap="md" onLayout={onLayout}>
-      <AppText role="heading" variant="titleSmall">
-        {t('common.makeAgain')}
-      </AppText>
+      <SectionHeading>{t('common.makeAgain')}</SectionHeading>
       {isGrid ? (
         <Row gap="md" align="stretch" wrap style={styles.grid}>
           {tiles}

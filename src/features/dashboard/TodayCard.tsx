@@ -43,7 +43,6 @@ export function TodayCard({
           <LabeledFigure
             variant="figureHero"
             color="onPrimary"
-            labelColor="onPrimary"
             label={t('dashboard.wasteToday', { unit: formatUnit(headline.unit) })}
             value={formatPercent(headline.wastePermille)}
           />

@@ -6,10 +6,10 @@ import { WasteValueSummary } from '@/components/WasteValueSummary';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { BatchUnit } from '@/lib/units';
 import { sumWasteValues } from '@/lib/wasteValue';
-import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { Column } from '@/ui/Flex';
 import { screenContentStyles } from '@/ui/Screen';
+import { SectionHeading } from '@/ui/SectionHeading';
 import { useLayout } from '@/ui/useLayout';
 
 import { IngredientRatiosCard } from './cards/IngredientRatiosCard';
@@ -67,9 +67,7 @@ export function SweetAnalysisContent({
       <SummaryCard summary={summary} />
       <InsightsCharts summary={summary} />
       {!hasTwoPanes && breakdowns}
-      <AppText role="heading" variant="titleSmall">
-        {t('common.batchCount', { count: batches.length })}
-      </AppText>
+      <SectionHeading>{t('common.batchCount', { count: batches.length })}</SectionHeading>
     </Column>
   );
 

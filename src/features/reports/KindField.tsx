@@ -1,14 +1,11 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/ui/AppText';
 import { Badge } from '@/ui/Badge';
-import { Icon } from '@/ui/Icon';
 import { ListCard } from '@/ui/ListCard';
-import { ListRow } from '@/ui/ListRow';
+import { RadioRow } from '@/ui/RadioRow';
 
 import { getFileType, type ReportKind } from './writeReportFile';
 
@@ -34,14 +31,13 @@ export function KindField({ kind, onChange }: KindFieldProps): ReactNode {
             const title = t(`reports.kinds.${option}.title`);
             const fileType = getFileType(option).toUpperCase();
             return (
-              <ListRow
+              <RadioRow
                 key={option}
-                role="radio"
-                aria-checked={isSelected}
-                label={`${title}, ${fileType}`}
+                isSelected={isSelected}
+                accessibilityLabel={`${title}, ${fileType}`}
                 title={title}
                 subtitle={t(`reports.kinds.${option}.description`)}
-                leading={<Icon icon={isSelected ? CircleCheck : Circle} size={24} />}
+
                 trailing={<Badge label={fileType} tone={isSelected ? 'primary' : 'neutral'} />}
                 onPress={() => onChange(option)}
               />

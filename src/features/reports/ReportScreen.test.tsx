@@ -123,7 +123,7 @@ it('shows no progress behind the open share sheet', async () => {
   await pressButton('Share PDF');
 
   expect(services.sharing.shareFile).toHaveBeenCalled();
-  expect(screen.queryByText('Making the PDF…')).toBeNull();
+  expect(screen.queryByText('Making the PDF…')).not.toBeOnTheScreen();
 });
 
 it.each(['Cancel', 'Close'])('shares nothing after %s is pressed during printing', async (name) => {
@@ -135,7 +135,7 @@ it.each(['Cancel', 'Close'])('shares nothing after %s is pressed during printing
   await finishPrinting();
 
   expect(services.sharing.shareFile).not.toHaveBeenCalled();
-  expect(screen.queryByText('Could not share the file')).toBeNull();
+  expect(screen.queryByText('Could not share the file')).not.toBeOnTheScreen();
 });
 
 it('keeps the file of a request that follows a cancelled one', async () => {

@@ -5,7 +5,7 @@ import { listIngredients } from '@/db/ingredients';
 import { readBatchPages } from '@/db/reportQueries';
 import { listSweets } from '@/db/sweets';
 import { listWasteReasons } from '@/db/wasteReasons';
-import type { Language } from '@/i18n/catalogs';
+import type { Language } from '@/i18n/translations';
 import { getWrittenDate } from '@/lib/dates';
 import { type NamedRecord, translateName } from '@/lib/names';
 import type { Batch, BatchIngredient, DateRange, LocalDate, WasteEntry } from '@/lib/types';

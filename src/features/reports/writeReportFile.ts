@@ -1,6 +1,7 @@
 import { throwIfAborted } from '@/lib/abort';
 import type { ReportContext } from '@/lib/reportContext';
 import type { DateRange, LocalDate } from '@/lib/types';
+import { writeExportFile } from '@/services/exportFiles';
 import type { Services, SqlReader } from '@/services/types';
 
 import type { CsvKind } from './csv/csvTables';
@@ -73,12 +74,6 @@ export async function writeReportFile(
       ? generatePdfBytes(reader, services, request)
       : generateCsvBytes(reader, { ...request, kind });
 
-  try {
-    await services.files.writeFile('exports', fileName, chunks);
-    throwIfAborted(request.signal);
-  } catch (error) {
-    await services.files.deleteFile('exports', fileName);
-    throw error;
-  }
+  await writeExportFile(services.files, fileName, chunks, request.signal);
   return { fileName, mimeType: MIME_TYPES[fileType] };
 }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '@/hooks/useLanguage';
 import { useSavePreferences } from '@/hooks/useSavePreferences';
-import { LANGUAGE_NAMES } from '@/i18n/catalogs';
+import { LANGUAGE_NAMES } from '@/i18n/translations';
 import { usePreferences } from '@/state/preferences';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { ListCard } from '@/ui/ListCard';

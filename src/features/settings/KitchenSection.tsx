@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useIngredients, useWasteReasons } from '@/hooks/catalogQueries';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { CatalogRecord } from '@/lib/types';
-import { usePreferences } from '@/state/preferences';
+import { useWasteTarget } from '@/state/preferences';
 import { ListCard } from '@/ui/ListCard';
 
 import { LinkRow } from './LinkRow';
@@ -18,7 +18,7 @@ export function KitchenSection(): ReactNode {
   const { formatCount, formatPercent } = useFormatters();
   const { data: ingredients } = useIngredients();
   const { data: reasons } = useWasteReasons();
-  const wasteTarget = usePreferences((preferences) => preferences.wasteTarget);
+  const wasteTarget = useWasteTarget();
 
   function formatActiveCount(records: CatalogRecord[]): string {
     return formatCount(records.filter((record) => !record.archived).length);

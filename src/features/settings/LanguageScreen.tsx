@@ -1,5 +1,3 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,12 +5,11 @@ import { View } from 'react-native';
 import { useCloseRoute } from '@/hooks/useCloseRoute';
 import { useSavePreferences } from '@/hooks/useSavePreferences';
 import { useServices } from '@/hooks/useServices';
-import { LANGUAGE_NAMES, LANGUAGES } from '@/i18n/catalogs';
+import { LANGUAGE_NAMES, LANGUAGES } from '@/i18n/translations';
 import { resolveLanguage } from '@/lib/locale';
 import { usePreferences } from '@/state/preferences';
-import { Icon } from '@/ui/Icon';
 import { ListCard } from '@/ui/ListCard';
-import { ListRow } from '@/ui/ListRow';
+import { RadioRow } from '@/ui/RadioRow';
 import { Sheet } from '@/ui/sheet/Sheet';
 import { SheetScrollView } from '@/ui/sheet/SheetScrollView';
 
@@ -38,13 +35,9 @@ export function LanguageScreen(): ReactNode {
         <View role="radiogroup" aria-label={t('common.language')}>
           <ListCard>
             {options.map(({ language, ...texts }) => (
-              <ListRow
+              <RadioRow
                 key={String(language)}
-                role="radio"
-                aria-checked={language === selectedLanguage}
-                leading={
-                  <Icon icon={language === selectedLanguage ? CircleCheck : Circle} size={24} />
-                }
+                isSelected={language === selectedLanguage}
                 onPress={() => saveMutation.mutate({ language })}
                 {...texts}
               />

@@ -14,7 +14,7 @@ import { KitchenSection } from './KitchenSection';
 import { ShopSection } from './ShopSection';
 
 /** The route supplies `backupSection`, because one feature never imports another. */
-export function SettingsScreen({ backupSection }: { backupSection?: ReactNode }): ReactNode {
+export function SettingsScreen({ backupSection }: { backupSection: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { hasTwoPanes } = useLayout();
   const closeRoute = useCloseRoute();

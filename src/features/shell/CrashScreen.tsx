@@ -2,14 +2,14 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useLanguage } from '@/hooks/useLanguage';
-import { CATALOGS } from '@/i18n/catalogs';
+import { TRANSLATIONS } from '@/i18n/translations';
 
 import { DeviceThemeProvider } from './DeviceThemeProvider';
 import { MessageScreen } from './MessageScreen';
 
 /** Replaces the root layout, and so its providers, after an uncaught render error. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
-  const { common, shell } = CATALOGS[useLanguage()];
+  const { common, shell } = TRANSLATIONS[useLanguage()];
 
   return (
     <DeviceThemeProvider>

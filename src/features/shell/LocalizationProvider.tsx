@@ -6,13 +6,12 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { useServices } from '@/hooks/useServices';
 import { createI18n } from '@/i18n';
 import { createFormatters } from '@/lib/formatters';
-import { DEFAULT_CURRENCY } from '@/lib/preferences';
-import { usePreferences } from '@/state/preferences';
+import { useCurrency } from '@/state/preferences';
 
 export function LocalizationProvider({ children }: { children: ReactNode }): ReactNode {
   const { locale } = useServices();
   const language = useLanguage();
-  const currency = usePreferences((preferences) => preferences.currency ?? DEFAULT_CURRENCY);
+  const currency = useCurrency();
 
   const formatters = useMemo(
     () => createFormatters(language, locale, currency),

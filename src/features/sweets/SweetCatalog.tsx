@@ -4,6 +4,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { AddSweetButton } from '@/components/AddSweetButton';
 import { SweetGrid } from '@/components/SweetGrid';
 import { useFormatters } from '@/hooks/useFormatters';
 import { searchByName } from '@/lib/names';
@@ -17,8 +18,7 @@ import { SearchField } from '@/ui/SearchField';
 import { useTheme } from '@/ui/ThemeProvider';
 import { useLayout } from '@/ui/useLayout';
 
-import { AddSweetButton } from './AddSweetButton';
-import { CatalogEmptyState } from './CatalogEmptyState';
+import { SweetCatalogEmptyState } from './SweetCatalogEmptyState';
 
 const MIN_TILE_WIDTHS = { phone: 130, tablet: 170 };
 const MIN_SEARCH_WIDTH = 170;
@@ -83,7 +83,7 @@ export function SweetCatalog({ sweets }: { sweets: Sweet[] }): ReactNode {
         paddingBottom={hasFloatingButton ? targetSize + spacing.xxxl : undefined}
         formatSubtitle={formatSubtitle}
         emptyState={
-          <CatalogEmptyState
+          <SweetCatalogEmptyState
             searchName={cleanName(searchText)}
             showsArchived={showsArchived}
             hiddenCount={matches.length}

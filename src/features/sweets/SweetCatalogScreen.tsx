@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AddSweetButton } from '@/components/AddSweetButton';
 import { QueryResult } from '@/components/QueryResult';
 import { useSweets } from '@/hooks/catalogQueries';
 import { Screen } from '@/ui/Screen';
 import { useLayout } from '@/ui/useLayout';
 
-import { AddSweetButton } from './AddSweetButton';
 import { SweetCatalog } from './SweetCatalog';
 
 export function SweetCatalogScreen(): ReactNode {

@@ -1,21 +1,20 @@
-import Info from 'lucide-react-native/icons/info';
 import { type ReactNode, useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ArchivedNameNotice } from '@/components/ArchivedNameNotice';
+import { ArchivedNotice } from '@/components/ArchivedNotice';
 import { FormSheet } from '@/components/FormSheet';
+import { OutdatedDraftNotice } from '@/components/OutdatedDraftNotice';
 import { findByName } from '@/lib/names';
 import type { Sweet } from '@/lib/types';
 import { useCreatedSweet } from '@/state/createdSweet';
 import { Button } from '@/ui/Button';
 import { Columns } from '@/ui/Columns';
-import { Notice } from '@/ui/Notice';
 import { SheetScrollView } from '@/ui/sheet/SheetScrollView';
 import { showToast } from '@/ui/toast';
 import { useLayout } from '@/ui/useLayout';
 
-import { ArchivedSweetNotice } from './ArchivedSweetNotice';
 import { BackfillDialog } from './BackfillDialog';
 import { DeleteSweetDialog } from './DeleteSweetDialog';
 import { DetailsCard } from './fields/DetailsCard';
@@ -101,17 +100,11 @@ export function SweetForm({ initialForm, otherSweets, usage }: SweetFormProps): 
         onClose={closeForm}
       >
         <SheetScrollView>
-          {draftStatus === 'outdated' && (
-            <Notice
-              icon={Info}
-              title={t('common.outdatedDraft.title')}
-              message={t('common.outdatedDraft.message')}
-            />
-          )}
+          {draftStatus === 'outdated' && <OutdatedDraftNotice />}
           {storedSweet?.archived && (
-            <ArchivedSweetNotice
+            <ArchivedNotice
               name={storedSweet.name}
-              hasChanges={draft.hasChanges()}
+              restoreLabel={t(draft.hasChanges() ? 'sweets.restore.withChanges' : 'common.restore')}
               onRestore={() => submitForm('restore')}
             />
           )}

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { RecordLoader } from '@/components/RecordLoader';
 import { useSweets } from '@/hooks/catalogQueries';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useDecimalSeparator } from '@/hooks/useDecimalSeparator';
 import { useInitialForm } from '@/hooks/useInitialForm';
-import { useDecimalSeparator } from '@/hooks/useServices';
 import { LoadingState } from '@/ui/LoadingState';
 
 import { loadSweetForm, type SweetFormSource } from './model/loadSweetForm';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DuplicateNameError } from '@/db/errors';
 import { saveSweet, type SweetInput } from '@/db/sweets';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
-import { useDecimalSeparator } from '@/hooks/useServices';
+import { useDecimalSeparator } from '@/hooks/useDecimalSeparator';
 import type { Sweet } from '@/lib/types';
 import { useCreatedSweet } from '@/state/createdSweet';
 import { playHaptic } from '@/ui/haptics';

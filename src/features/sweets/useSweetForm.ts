@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { deleteUnusedPhotos } from '@/db/photoCleanup';
 import { useCloseRoute } from '@/hooks/useCloseRoute';
 import { useDatabase } from '@/hooks/useDatabase';
+import { useDecimalSeparator } from '@/hooks/useDecimalSeparator';
 import { type FormDraft, useFormDraft } from '@/hooks/useFormDraft';
-import { useDecimalSeparator, useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/useServices';
 import { cleanName } from '@/lib/text';
 import type { Sweet } from '@/lib/types';
 

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import type { ButtonVariant } from '../buttonColors';
 import { Row } from '../Flex';
 import { Sheet } from './Sheet';
 import { SheetScrollView } from './SheetScrollView';
@@ -12,7 +11,6 @@ interface ConfirmDialogProps {
   title: string;
   message: string;
   confirmLabel: string;
-  confirmVariant?: ButtonVariant;
   cancelLabel?: string;
   isBusy?: boolean;
   onConfirm: () => void;
@@ -24,7 +22,6 @@ export function ConfirmDialog({
   title,
   message,
   confirmLabel,
-  confirmVariant = 'destructive',
   cancelLabel,
   isBusy,
   onConfirm,
@@ -40,13 +37,7 @@ export function ConfirmDialog({
         label={cancelLabel ?? t('common.cancel')}
         onPress={onCancel}
       />
-      <Button
-        grow
-        variant={confirmVariant}
-        label={confirmLabel}
-        isBusy={isBusy}
-        onPress={onConfirm}
-      />
+      <Button grow variant="destructive" label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
     </Row>
   );
 

@@ -9,10 +9,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { borderWidths, radii, spacing } from '@/theme';
 
 import { createStylesHook } from '../ThemeProvider';
-import { useKeyboardLayout, useLayout } from '../useLayout';
+import { useLayout } from '../useLayout';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { useAndroidBack } from './useAndroidBack';
 import { useSheetMotion } from './useSheetMotion';
+import { useKeyboardLayout } from '../useKeyboardLayout';
 
 /** The widths of a centered panel, in dp. */
 const MAX_WIDTHS = { small: 440, medium: 600, large: 860, full: 1160 };

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/hooks/useFormatters';
-import { MAX_BATCH_ROW_COUNT } from '@/lib/batchLimits';
+import { MAX_BATCH_ROW_COUNT } from '@/lib/limits';
 import type { CatalogRecord } from '@/lib/types';
 import { AppText } from '@/ui/AppText';
 import { Chip } from '@/ui/Chip';

@@ -8,7 +8,7 @@ import { useFormOverlay } from '@/components/FormSheet';
 import { getLatestBatch } from '@/db/recentBatches';
 import { useIngredients } from '@/hooks/catalogQueries';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useDecimalSeparator } from '@/hooks/useServices';
+import { useDecimalSeparator } from '@/hooks/useDecimalSeparator';
 import { createId } from '@/lib/ids';
 import { SEED_INGREDIENTS } from '@/lib/seedRecords';
 import type { Batch } from '@/lib/types';

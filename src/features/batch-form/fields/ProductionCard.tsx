@@ -14,6 +14,7 @@ import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { FieldError } from '@/ui/FieldError';
+import { FieldLabel } from '@/ui/FieldLabel';
 import { Column, Row } from '@/ui/Flex';
 import { Icon } from '@/ui/Icon';
 
@@ -68,9 +69,7 @@ export function ProductionCard({ sweet, onChangeSweet }: ProductionCardProps): R
       <FieldError message={errors.sweetId?.message ?? errors.producedAt?.message} />
 
       <Column gap="sm">
-        <AppText aria-hidden variant="overline" color="textSecondary">
-          {t('batchForm.quantity')}
-        </AppText>
+        <FieldLabel>{t('batchForm.quantity')}</FieldLabel>
         <Row gap="sm" wrap>
           <AmountField
             isLarge

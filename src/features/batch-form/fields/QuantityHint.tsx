@@ -1,4 +1,3 @@
-import round from 'lodash/round';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
@@ -7,10 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { listRecentQuantities } from '@/db/recentBatches';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useDecimalSeparator } from '@/hooks/useDecimalSeparator';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useDecimalSeparator } from '@/hooks/useServices';
-import { parseQuantity } from '@/lib/quantity';
-import { DECIMAL_PLACES } from '@/lib/units';
+import { getQuantityStep, parseQuantity } from '@/lib/quantity';
 import { AppText } from '@/ui/AppText';
 import { Row } from '@/ui/Flex';
 import { Icon } from '@/ui/Icon';
@@ -43,7 +41,8 @@ export function QuantityHint(): ReactNode {
     return null;
   }
 
-  const amount = formatAmount(round(medianQuantity, DECIMAL_PLACES[unit] - 3), unit);
+  const step = getQuantityStep(unit);
+  const amount = formatAmount(Math.round(medianQuantity / step) * step, unit);
   return (
     <Row gap="sm" aria-live="polite">
       <Icon icon={Info} color="onPrimaryContainer" size={18} />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useDecimalSeparator } from '@/hooks/useServices';
+import { useDecimalSeparator } from '@/hooks/useDecimalSeparator';
 import { Chip } from '@/ui/Chip';
 import { useTheme } from '@/ui/ThemeProvider';
 

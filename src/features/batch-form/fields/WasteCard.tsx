@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormOverlay } from '@/components/FormSheet';
 import { useWasteReasons } from '@/hooks/catalogQueries';
+import { useDecimalSeparator } from '@/hooks/useDecimalSeparator';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useDecimalSeparator } from '@/hooks/useServices';
 import { createId } from '@/lib/ids';
 import { Card } from '@/ui/Card';
 import { FieldError } from '@/ui/FieldError';

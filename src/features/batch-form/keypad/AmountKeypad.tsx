@@ -1,7 +1,7 @@
 import { type ReactNode, useCallback } from 'react';
 import { useFormContext } from 'react-hook-form';
 
-import { useDecimalSeparator } from '@/hooks/useServices';
+import { useDecimalSeparator } from '@/hooks/useDecimalSeparator';
 import { BACKSPACE_KEY, Keypad } from '@/ui/Keypad';
 
 import { useKeypadTarget } from './keypadTarget';

@@ -3,8 +3,8 @@ import type { TFunction } from 'i18next';
 import { array, boolean, mixed, object, type ObjectSchema, string, type StringSchema } from 'yup';
 
 import { createDecimalSchema, createTextSchema } from '@/lib/fieldSchemas';
+import { MAX_WASTE_NOTE_LENGTH, MAX_BATCH_NOTES_LENGTH } from '@/lib/limits';
 import { type DecimalSeparator, parseQuantity } from '@/lib/quantity';
-import { MAX_BATCH_NOTES_LENGTH, MAX_WASTE_NOTE_LENGTH } from '@/lib/text';
 import type { LocalDateTime } from '@/lib/types';
 import { BATCH_UNITS, INGREDIENT_UNITS } from '@/lib/units';
 

@@ -1,6 +1,6 @@
 import { getBatch } from '@/db/batchQueries';
 import type { Database } from '@/db/database';
-import { deleteDraft, type Draft, getDraft } from '@/db/drafts';
+import { type Draft, type DraftStatus, resolveDraft } from '@/db/drafts';
 import { listIngredients } from '@/db/ingredients';
 import { listSweets } from '@/db/sweets';
 import { listWasteReasons } from '@/db/wasteReasons';
@@ -22,8 +22,7 @@ export interface InitialBatchForm {
   values: BatchFormValues;
   /** The batch that the form edits; `null` for a new one. */
   storedBatch: Batch | null;
-  /** An `outdated` draft was discarded, because its batch changed after the draft's form opened. */
-  draftStatus?: 'restored' | 'outdated';
+  draftStatus?: DraftStatus;
 }
 
 function createNewValues(date: LocalDate | undefined, now: Date): BatchFormValues {
@@ -41,7 +40,7 @@ function keepExistingId(records: CatalogRecord[], id: string): string {
   return records.some((record) => record.id === id) ? id : '';
 }
 
-/** Empties each field whose record is gone, and replaces "Now" with the time of the last edit. */
+/** Empties each field whose record does not exist, and replaces "Now" with the time of the last edit. */
 async function restoreDraftValues(
   database: Database,
   { values, editedAt }: Draft<BatchFormValues>
@@ -78,20 +77,13 @@ export async function loadBatchForm(
     return batch && { values: duplicateBatch(batch, separator), storedBatch: null };
   }
 
-  const editForm = batch && { values: createEditValues(batch, separator), storedBatch: batch };
-  const draft =
-    source.kind === 'draft' && (await getDraft<BatchFormValues>(database, source.batchId));
-  if (!draft) {
-    return editForm;
-  }
+  const { draft, draftStatus } =
+    source.kind === 'draft'
+      ? await resolveDraft<BatchFormValues>(database, source.batchId, batch)
+      : {};
 
-  if (draft.recordUpdatedAt !== (batch?.updatedAt ?? null)) {
-    await deleteDraft(database, draft.recordId);
-    return editForm && { ...editForm, draftStatus: 'outdated' };
-  }
-  return {
-    values: await restoreDraftValues(database, draft),
-    storedBatch: batch,
-    draftStatus: 'restored',
-  };
+  const values = draft
+    ? await restoreDraftValues(database, draft)
+    : batch && createEditValues(batch, separator);
+  return values && { values, storedBatch: batch, draftStatus };
 }

@@ -4,11 +4,10 @@ import { scaleRounded } from '@/lib/arithmetic';
 import {
   type DecimalSeparator,
   formatDecimalInput,
+  getQuantityStep,
   parseQuantity,
-  THOUSANDTHS_PER_UNIT,
 } from '@/lib/quantity';
 import type { BatchIngredient, Thousandths } from '@/lib/types';
-import { DECIMAL_PLACES } from '@/lib/units';
 
 import type { BatchFormValues, IngredientTemplate } from './formValues';
 
@@ -18,7 +17,7 @@ function scaleAmount(
   template: IngredientTemplate,
   quantity: Thousandths
 ): Thousandths {
-  const step = THOUSANDTHS_PER_UNIT / 10 ** DECIMAL_PLACES[row.unit];
+  const step = getQuantityStep(row.unit);
   return Math.max(1, scaleRounded(row.amount, quantity, template.quantity * step)) * step;
 }
 

@@ -1,15 +1,13 @@
-import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AddSweetButton } from '@/components/AddSweetButton';
 import { QueryResult } from '@/components/QueryResult';
 import { SweetGrid } from '@/components/SweetGrid';
 import { useSweets } from '@/hooks/catalogQueries';
 import { searchByName } from '@/lib/names';
 import { cleanName } from '@/lib/text';
 import { type CreatedSweet, useCreatedSweet } from '@/state/createdSweet';
-import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { useLayout } from '@/ui/useLayout';
 
@@ -37,15 +35,7 @@ export function SweetPicker({ onSelect, onClose }: SweetPickerProps): ReactNode 
       width="large"
       title={t('batchForm.chooseSweet')}
       search={{ label: t('common.searchSweets'), value: searchText, onChangeText: setSearchText }}
-      footer={
-        <Button
-          variant="secondary"
-          size="small"
-          icon={Plus}
-          label={t('common.addSweet')}
-          onPress={() => router.navigate({ pathname: '/sweet/new', params: { name } })}
-        />
-      }
+      footer={<AddSweetButton variant="secondary" size="small" name={name} />}
       onClose={onClose}
     >
       <QueryResult query={sweetsQuery}>

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import type { BatchInput } from '@/db/batchMutations';
-import { addWasteRow, insertFullBatch, listStoredBatches } from '@test/batchForm';
-import { buildWasteEntry } from '@test/builders';
+import { addWasteRow, listStoredBatches } from '@test/batchForm';
+import { buildWasteEntry, insertFullBatch } from '@test/builders';
 import { fillField, pressButton, pressButtonTwice } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 

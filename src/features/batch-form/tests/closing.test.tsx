@@ -2,7 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { getQuantityField, insertFullBatch } from '@test/batchForm';
+import { getQuantityField } from '@test/batchForm';
+import { insertFullBatch } from '@test/builders';
 import { fillField, pressAndroidBack, pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 

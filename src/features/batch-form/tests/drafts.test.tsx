@@ -3,11 +3,10 @@ import { screen } from '@testing-library/react-native';
 import {
   addWasteRow,
   getQuantityField,
-  insertFullBatch,
   listStoredBatches,
   openNewBatchForm,
 } from '@test/batchForm';
-import { GHEE } from '@test/builders';
+import { GHEE, insertFullBatch } from '@test/builders';
 import { countRows } from '@test/database';
 import { advanceTime, fillField, pressButton } from '@test/interactions';
 import { renderApp, restartApp } from '@test/renderApp';

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { getQuantityField, insertFullBatch, listStoredBatches } from '@test/batchForm';
+import { getQuantityField, listStoredBatches } from '@test/batchForm';
+import { insertFullBatch } from '@test/builders';
 import { advanceTime, fillField, pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 
@@ -52,7 +53,7 @@ it('scales the copied amounts on request', async () => {
   await pressButton('Scale ingredients');
 
   expect(screen.getByLabelText('Sugar amount')).toHaveDisplayValue('6');
-  expect(screen.queryByRole('button', { name: 'Scale ingredients' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Scale ingredients' })).not.toBeOnTheScreen();
 });
 
 it('offers the last ingredients in a plain form without prefilling the quantity', async () => {

@@ -28,7 +28,7 @@ describe('sweet picker', () => {
     await fillField('Search sweets', 'leb');
 
     expect(screen.getByRole('button', { name: 'Jalebi' })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Kaju Katli' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Kaju Katli' })).not.toBeOnTheScreen();
   });
 
   it("selects the sweet's default unit", async () => {
@@ -199,7 +199,7 @@ describe('inline creation', () => {
     await fillField('Search or type a new name', 'घी');
 
     expect(screen.getByRole('button', { name: 'Ghee' })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /Create/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /Create/ })).not.toBeOnTheScreen();
   });
 
   it('restores an archived ingredient with the typed name', async () => {

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 
-import { addWasteRow, getQuantityField, insertFullBatch, openNewBatchForm } from '@test/batchForm';
+import { addWasteRow, getQuantityField, openNewBatchForm } from '@test/batchForm';
+import { insertFullBatch } from '@test/builders';
 import { fillField, pressButton } from '@test/interactions';
 import { renderApp, setWindowSize, WINDOW_SIZES } from '@test/renderApp';
 
@@ -54,7 +55,7 @@ it("uses the system's numeric keyboard on a phone", async () => {
     showSoftInputOnFocus: true,
     keyboardType: 'decimal-pad',
   });
-  expect(screen.queryByLabelText('Keypad')).toBeNull();
+  expect(screen.queryByLabelText('Keypad')).not.toBeOnTheScreen();
 });
 
 describe('with a keyboard reported as visible', () => {
@@ -80,7 +81,7 @@ describe('with a keyboard reported as visible', () => {
 
     await openNewBatchForm(WINDOW_SIZES.landscapeTablet);
 
-    expect(screen.queryByLabelText('Keypad')).toBeNull();
+    expect(screen.queryByLabelText('Keypad')).not.toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
   });
 });

@@ -5,11 +5,10 @@ import type { Database } from '@/db/database';
 import {
   addWasteRow,
   getQuantityField,
-  insertFullBatch,
   listStoredBatches,
   openNewBatchForm,
 } from '@test/batchForm';
-import { BREAKAGE, GHEE, insertTestSweet, NOW } from '@test/builders';
+import { BREAKAGE, GHEE, insertFullBatch, insertTestSweet, NOW } from '@test/builders';
 import { simulateFullDisk } from '@test/database';
 import { fillField, pressButton, pressButtonTwice, pressControl } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
@@ -106,14 +105,12 @@ describe('Save & new', () => {
 
     expect(getQuantityField()).toHaveDisplayValue('');
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('');
-    expect(screen.queryByLabelText(/^(Breakage waste|Ghee amount)$/)).toBeNull();
+    expect(screen.queryByLabelText(/^(Breakage waste|Ghee amount)$/)).not.toBeOnTheScreen();
   });
 });
 
 describe('full disk', () => {
   async function failToSave() {
-    // The draft write fails too, and logs a warning.
-    jest.spyOn(console, 'warn').mockImplementation();
     const { connection } = await openNewBatchForm();
     const freeDisk = await simulateFullDisk(connection);
     await fillField('Quantity produced', '200');
@@ -136,7 +133,7 @@ describe('full disk', () => {
     expect(await listStoredBatches(connection)).toEqual([]);
   });
 
-  it('saves the same form once there is room', async () => {
+  it('saves the same form after disk space is freed', async () => {
     const { freeDisk } = await failToSave();
 
     await freeDisk();

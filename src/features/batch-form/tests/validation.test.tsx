@@ -29,7 +29,7 @@ it('shows no error for "0." while it is being typed', async () => {
 
   await fillField('Quantity produced', '0.');
 
-  expect(screen.queryByRole('alert')).toBeNull();
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 });
 
 it('saves 0.3 kg with waste of 0.1 and 0.2', async () => {

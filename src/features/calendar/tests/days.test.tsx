@@ -59,11 +59,11 @@ it.each([
   expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(expected);
 });
 
-it('has no trace of a value or target if the shop sets neither', async () => {
+it('has no value or target if the shop sets neither', async () => {
   await renderApp({ seed: (database) => insertTwoUnits(database, null), route });
 
-  expect(screen.queryByText(/target|worth|₹/i)).toBeNull();
-  expect(screen.queryByLabelText(/target/i)).toBeNull();
+  expect(screen.queryByText(/target|worth|₹/i)).not.toBeOnTheScreen();
+  expect(screen.queryByLabelText(/target/i)).not.toBeOnTheScreen();
 });
 
 it('opens Batch detail from a row', async () => {

@@ -1,11 +1,10 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useWasteStatus } from '@/components/WasteBadge';
+import { AboveTargetBadge } from '@/components/AboveTargetBadge';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useWasteStatus } from '@/hooks/useWasteStatus';
 import { AppText } from '@/ui/AppText';
-import { Badge } from '@/ui/Badge';
 import { Card } from '@/ui/Card';
 import { LabeledFigure } from '@/ui/Figure';
 import { Row } from '@/ui/Flex';
@@ -14,7 +13,6 @@ import { useTheme } from '@/ui/ThemeProvider';
 import { ChangeBadge } from './ChangeBadge';
 import type { UnitSummary } from '../model/period';
 
-const FIGURE_COLORS = { color: 'onPrimary', labelColor: 'onPrimary' } as const;
 /** With less width than this beside the percentage, the badges move under it. */
 const MIN_BADGES_WIDTH = 148;
 
@@ -43,7 +41,7 @@ export function SummaryCard({ summary, children }: SummaryCardProps): ReactNode 
     <Card variant="primary">
       <Row gap="xs" justify="space-between" wrap>
         <LabeledFigure
-          {...FIGURE_COLORS}
+          color="onPrimary"
           variant="figureHero"
           label={t('insights.summary.title', { dayCount })}
           value={formatPercent(wastePermille)}
@@ -59,9 +57,7 @@ export function SummaryCard({ summary, children }: SummaryCardProps): ReactNode 
               flexBasis: MIN_BADGES_WIDTH * textScale,
             }}
           >
-            {exceedsTarget && (
-              <Badge tone="waste" icon={TriangleAlert} label={t('common.aboveTarget')} />
-            )}
+            <AboveTargetBadge figures={summary} />
             {hasComparison && (
               <>
                 <ChangeBadge
@@ -82,7 +78,7 @@ export function SummaryCard({ summary, children }: SummaryCardProps): ReactNode 
         {quantities.map(({ label, quantity }) => (
           <LabeledFigure
             key={label}
-            {...FIGURE_COLORS}
+            color="onPrimary"
             label={label}
             value={formatQuantity(quantity)}
             unit={formatUnit(summary.unit)}

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useWasteStatus, WasteBadge } from '@/components/WasteBadge';
+import { WasteBadge } from '@/components/WasteBadge';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useWasteStatus } from '@/hooks/useWasteStatus';
 
 import { BreakdownCard } from './BreakdownCard';
 import { SweetRow } from './SweetRow';
-import type { SweetTotals } from '../model/sweetRankings';
+import type { RankedSweetTotals } from '../model/sweetRankings';
 
-function TopSweetRow({ totals }: { totals: SweetTotals }): ReactNode {
+function TopSweetRow({ totals }: { totals: RankedSweetTotals }): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatQuantity } = useFormatters();
   const { accessibilityLabel } = useWasteStatus(totals);
@@ -29,7 +30,7 @@ function TopSweetRow({ totals }: { totals: SweetTotals }): ReactNode {
 }
 
 /** `sweetTotals` must share one unit. */
-export function TopSweetsCard({ sweetTotals }: { sweetTotals: SweetTotals[] }): ReactNode {
+export function TopSweetsCard({ sweetTotals }: { sweetTotals: RankedSweetTotals[] }): ReactNode {
   const { t } = useTranslation();
 
   return (

@@ -12,14 +12,14 @@ import { createPeriodRanges, type PeriodSummary, summarizePeriod } from './perio
 import {
   rankSweetsByWaste,
   rankSweetsByWasteValue,
-  type SweetTotals,
+  type RankedSweetTotals,
   type SweetWasteValue,
 } from './sweetRankings';
 
 export interface InsightsData {
   hasSweets: boolean;
   period: PeriodSummary;
-  sweetTotals: SweetTotals[];
+  sweetTotals: RankedSweetTotals[];
   /** `null` if no batch of the period has a value. */
   wasteValue: WasteValueTotal | null;
   sweetWasteValues: SweetWasteValue[];

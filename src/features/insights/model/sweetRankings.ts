@@ -7,7 +7,7 @@ import { sumWasteValues, type WasteValueTotal } from '@/lib/wasteValue';
 import { calculateUnitTotals, type UnitTotals } from '@/lib/yield';
 
 export type SweetReference = Pick<BatchSummary, 'sweetId' | 'sweetName' | 'photoUri'>;
-export type SweetTotals = SweetReference & UnitTotals;
+export type RankedSweetTotals = SweetReference & UnitTotals;
 export type SweetWasteValue = SweetReference & WasteValueTotal;
 
 function groupBySweet(
@@ -22,7 +22,7 @@ function groupBySweet(
 }
 
 /** Returns the totals of each sweet in each of its units, highest unrounded waste ratio first. */
-export function rankSweetsByWaste(batches: BatchSummary[]): SweetTotals[] {
+export function rankSweetsByWaste(batches: BatchSummary[]): RankedSweetTotals[] {
   const totals = groupBySweet(batches).flatMap(({ sweet, sweetBatches }) =>
     calculateUnitTotals(sweetBatches).map((unitTotals) => ({ ...sweet, ...unitTotals }))
   );

@@ -1,20 +1,21 @@
 import sumBy from 'lodash/sumBy';
 
-import type { CATALOGS } from '@/i18n/catalogs';
+import type { TRANSLATIONS } from '@/i18n/translations';
 import { getWrittenTime } from '@/lib/dates';
-import { type Formatters, MINOR_UNITS_PER_UNIT } from '@/lib/formatters';
+import { type Formatters } from '@/lib/formatters';
 import { calculateIngredientTotals } from '@/lib/ingredientTotals';
+import { MINOR_UNITS_PER_UNIT } from '@/lib/money';
+import { PERMILLE_PER_PERCENT } from '@/lib/percent';
 import { convertToUnits } from '@/lib/quantity';
 import type { MinorUnits } from '@/lib/types';
 import { calculateWasteValue } from '@/lib/wasteValue';
-import { PERMILLE_PER_PERCENT } from '@/lib/yield';
 
 import type { ReportBatch } from '../reportBatches';
 
 export type CsvKind = 'batches' | 'waste' | 'ingredients';
 export type CsvCell = string | number | null | undefined;
 
-type CsvColumn = keyof typeof CATALOGS.en.reports.csvColumns;
+type CsvColumn = keyof typeof TRANSLATIONS.en.reports.csvColumns;
 type CsvRow = Partial<Record<CsvColumn, CsvCell>>;
 
 interface CsvTable {

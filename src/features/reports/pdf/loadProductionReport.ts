@@ -1,7 +1,7 @@
 import { listIngredientTotals, listReasonTotals, type ReasonTotal } from '@/db/breakdowns';
 import { listIngredients } from '@/db/ingredients';
 import { listWasteReasons } from '@/db/wasteReasons';
-import type { Language } from '@/i18n/catalogs';
+import type { Language } from '@/i18n/translations';
 import type { IngredientTotal } from '@/lib/ingredientTotals';
 import type { DateRange, Ingredient, WasteReason } from '@/lib/types';
 import type { SqlReader } from '@/services/types';

@@ -70,7 +70,7 @@ it("lists a day's batches with their ingredients and waste, then the day's total
   ]);
 });
 
-it('has no trace of a value or target if the shop sets neither', async () => {
+it('has no value or target if the shop sets neither', async () => {
   await insertSweetWithBatch(database);
 
   expect(await renderHtml()).not.toMatch(/value|worth|target|₹|▲/i);

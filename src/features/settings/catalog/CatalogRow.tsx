@@ -38,7 +38,7 @@ export function CatalogRow({ kind, record, onEdit }: CatalogRowProps): ReactNode
       <Column flex={1}>
         <ListRow
           title={name}
-          label={t('settings.catalog.edit', { name })}
+          accessibilityLabel={t('settings.catalog.edit', { name })}
           trailing={trailing}
           onPress={() => onEdit(record.id)}
         />

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { convertToLatinDigits } from '@/lib/digits';
 import { createTextSchema } from '@/lib/fieldSchemas';
+import { MAX_CURRENCY_LENGTH } from '@/lib/limits';
 import { DEFAULT_CURRENCY } from '@/lib/preferences';
-import { MAX_CURRENCY_LENGTH } from '@/lib/shopLimits';
 import { cleanName } from '@/lib/text';
-import { usePreferences } from '@/state/preferences';
+import { useCurrency } from '@/state/preferences';
 
 import { PreferenceForm } from './PreferenceForm';
 
@@ -14,7 +14,7 @@ const COMMON_SYMBOLS = [DEFAULT_CURRENCY, '$', '£', '€'];
 
 export function CurrencyScreen(): ReactNode {
   const { t } = useTranslation();
-  const currency = usePreferences((preferences) => preferences.currency ?? DEFAULT_CURRENCY);
+  const currency = useCurrency();
 
   // A digit in the symbol would read as part of the amount that follows it.
   const schema = createTextSchema(t, MAX_CURRENCY_LENGTH)

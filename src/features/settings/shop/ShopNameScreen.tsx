@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createTextSchema } from '@/lib/fieldSchemas';
-import { cleanName, MAX_NAME_LENGTH } from '@/lib/text';
+import { MAX_NAME_LENGTH } from '@/lib/limits';
+import { cleanName } from '@/lib/text';
 import { usePreferences } from '@/state/preferences';
 
 import { PreferenceForm } from './PreferenceForm';

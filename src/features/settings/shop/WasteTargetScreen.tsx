@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDecimalSeparator } from '@/hooks/useServices';
-import { usePreferences } from '@/state/preferences';
+import { useDecimalSeparator } from '@/hooks/useDecimalSeparator';
+import { useWasteTarget } from '@/state/preferences';
 
 import { PreferenceForm } from './PreferenceForm';
 import { createWasteTargetSchema, formatWasteTargetInput, parseWasteTarget } from './wasteTarget';
@@ -10,7 +10,7 @@ import { createWasteTargetSchema, formatWasteTargetInput, parseWasteTarget } fro
 export function WasteTargetScreen(): ReactNode {
   const { t } = useTranslation();
   const separator = useDecimalSeparator();
-  const wasteTarget = usePreferences((preferences) => preferences.wasteTarget);
+  const wasteTarget = useWasteTarget();
 
   return (
     <PreferenceForm

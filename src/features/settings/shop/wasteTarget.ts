@@ -2,27 +2,22 @@ import type { TFunction } from 'i18next';
 import { string, type StringSchema } from 'yup';
 
 import { createDecimalSchema } from '@/lib/fieldSchemas';
+import { MAX_WASTE_TARGET } from '@/lib/limits';
+import { PERCENT_DECIMAL_PLACES, THOUSANDTHS_PER_PERMILLE } from '@/lib/percent';
 import {
   type DecimalResult,
   type DecimalSeparator,
   formatDecimalInput,
   parseDecimal,
-  THOUSANDTHS_PER_UNIT,
 } from '@/lib/quantity';
-import { MAX_WASTE_TARGET } from '@/lib/shopLimits';
 import type { Permille } from '@/lib/types';
-import { PERMILLE_PER_PERCENT } from '@/lib/yield';
-
-const DECIMAL_PLACES = 1;
-/** `parseDecimal` returns a percentage in thousandths: 4.5% is 4500, which is 45 permille. */
-const THOUSANDTHS_PER_PERMILLE = THOUSANDTHS_PER_UNIT / PERMILLE_PER_PERCENT;
 
 export function createWasteTargetSchema(
   t: TFunction,
   separator: DecimalSeparator
 ): StringSchema<string> {
   const parsePercentage = (text: string): DecimalResult =>
-    parseDecimal(text, DECIMAL_PLACES, separator);
+    parseDecimal(text, PERCENT_DECIMAL_PLACES, separator);
 
   return string()
     .defined()
@@ -37,7 +32,7 @@ export function createWasteTargetSchema(
 
 /** Converts a typed percentage to permille. Throws if `text` is not a valid decimal. */
 export function parseWasteTarget(text: string, separator: DecimalSeparator): Permille {
-  const { value, error } = parseDecimal(text, DECIMAL_PLACES, separator);
+  const { value, error } = parseDecimal(text, PERCENT_DECIMAL_PLACES, separator);
   if (error) {
     throw new RangeError(`text "${text}" is not a valid percentage: ${error.code}`);
   }

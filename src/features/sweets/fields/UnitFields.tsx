@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/FormTextField';
 import { useFormatters } from '@/hooks/useFormatters';
-import { DEFAULT_CURRENCY } from '@/lib/preferences';
 import { BATCH_UNITS, type BatchUnit } from '@/lib/units';
-import { usePreferences } from '@/state/preferences';
+import { useCurrency } from '@/state/preferences';
 import { AppText } from '@/ui/AppText';
 import { ChipGroup } from '@/ui/ChipGroup';
+import { FieldLabel } from '@/ui/FieldLabel';
 import { Column } from '@/ui/Flex';
 import { Notice } from '@/ui/Notice';
 import { useAnnouncement } from '@/ui/useAnnouncement';
@@ -20,7 +20,7 @@ import { changeDefaultUnit, type SweetFormValues } from '../model/formValues';
 export function UnitFields(): ReactNode {
   const { t } = useTranslation();
   const { formatUnit } = useFormatters();
-  const currency = usePreferences((preferences) => preferences.currency) ?? DEFAULT_CURRENCY;
+  const currency = useCurrency();
   const { control, getValues, setValue } = useFormContext<SweetFormValues>();
   const [defaultUnit, unitValue, otherUnitValues] = useWatch({
     control,
@@ -43,9 +43,7 @@ export function UnitFields(): ReactNode {
   return (
     <>
       <Column gap="sm">
-        <AppText aria-hidden variant="overline" color="textSecondary">
-          {t('common.defaultUnit')}
-        </AppText>
+        <FieldLabel>{t('common.defaultUnit')}</FieldLabel>
         <ChipGroup
           fill
           label={t('common.defaultUnit')}

@@ -3,10 +3,10 @@ import { useFormContext } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { runWithoutPhotoCleanup } from '@/db/photoCleanup';
-import { PhotoResizeError, storePhoto } from '@/db/photoStorage';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
 import type { FormDraft } from '@/hooks/useFormDraft';
 import { useServices } from '@/hooks/useServices';
+import { storePhoto, PhotoResizeError } from '@/services/photoStorage';
 import type { PhotoSource } from '@/services/types';
 
 import type { SweetFormValues } from '../model/formValues';

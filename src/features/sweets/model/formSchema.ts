@@ -2,9 +2,9 @@ import type { TFunction } from 'i18next';
 import { boolean, lazy, mixed, object, type ObjectSchema, string } from 'yup';
 
 import { createDecimalSchema, createNameSchema, createTextSchema } from '@/lib/fieldSchemas';
+import { MAX_DESCRIPTION_LENGTH } from '@/lib/limits';
 import type { NamedRecord } from '@/lib/names';
 import type { DecimalSeparator } from '@/lib/quantity';
-import { MAX_DESCRIPTION_LENGTH } from '@/lib/text';
 import { BATCH_UNITS } from '@/lib/units';
 
 import { parseMoney, type SweetFormValues } from './formValues';

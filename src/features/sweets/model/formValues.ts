@@ -2,19 +2,15 @@ import pickBy from 'lodash/pickBy';
 
 import type { PhotoFormValues } from '@/db/draftPhotos';
 import type { SweetInput } from '@/db/sweets';
-import { MINOR_UNITS_PER_UNIT } from '@/lib/formatters';
 import { createId } from '@/lib/ids';
 import {
-  type DecimalResult,
-  type DecimalSeparator,
-  parseDecimal,
-  THOUSANDTHS_PER_UNIT,
-} from '@/lib/quantity';
+  MINOR_UNITS_PER_UNIT,
+  MONEY_DECIMAL_PLACES,
+  THOUSANDTHS_PER_MINOR_UNIT,
+} from '@/lib/money';
+import { type DecimalResult, type DecimalSeparator, parseDecimal } from '@/lib/quantity';
 import type { MinorUnits, Sweet } from '@/lib/types';
 import type { BatchUnit } from '@/lib/units';
-
-const MONEY_DECIMAL_PLACES = 2;
-const THOUSANDTHS_PER_MINOR_UNIT = THOUSANDTHS_PER_UNIT / MINOR_UNITS_PER_UNIT;
 
 interface UnitFormValues {
   defaultUnit: BatchUnit;

@@ -1,5 +1,5 @@
 import type { Database } from '@/db/database';
-import { deleteDraft, getDraft } from '@/db/drafts';
+import { type DraftStatus, resolveDraft } from '@/db/drafts';
 import { getSweet } from '@/db/sweets';
 import type { DecimalSeparator } from '@/lib/quantity';
 import type { Sweet } from '@/lib/types';
@@ -13,8 +13,7 @@ export interface InitialSweetForm {
   values: SweetFormValues;
   /** The sweet that the form edits; `null` for a new one. */
   storedSweet: Sweet | null;
-  /** An `outdated` draft was discarded, because its sweet changed after the draft's form opened. */
-  draftStatus?: 'restored' | 'outdated';
+  draftStatus?: DraftStatus;
 }
 
 /** Loads the initial state of the form. Returns `null` if the sweet or draft does not exist. */
@@ -28,20 +27,13 @@ export async function loadSweetForm(
   }
 
   const sweet = await getSweet(database, source.sweetId);
-  const editForm = sweet && { values: createEditValues(sweet, separator), storedSweet: sweet };
-  const draft =
-    source.kind === 'draft' && (await getDraft<SweetFormValues>(database, source.sweetId));
-  if (!draft) {
-    return editForm;
-  }
+  const { draft, draftStatus } =
+    source.kind === 'draft'
+      ? await resolveDraft<SweetFormValues>(database, source.sweetId, sweet)
+      : {};
 
-  if (draft.recordUpdatedAt !== (sweet?.updatedAt ?? null)) {
-    await deleteDraft(database, draft.recordId);
-    return editForm && { ...editForm, draftStatus: 'outdated' };
-  }
-  return {
-    values: { ...draft.values, isPhotoPending: false },
-    storedSweet: sweet,
-    draftStatus: 'restored',
-  };
+  const values = draft
+    ? { ...draft.values, isPhotoPending: false }
+    : sweet && createEditValues(sweet, separator);
+  return values && { values, storedSweet: sweet, draftStatus };
 }

@@ -1,7 +1,7 @@
 import { createTestServices } from '@test/fakes/testServices';
 import { listStoredPhotos } from '@test/photos';
 
-import { PhotoResizeError, storePhoto } from './photoStorage';
+import { storePhoto, PhotoResizeError } from './photoStorage';
 
 function createPickedPhoto() {
   const services = createTestServices();

@@ -7,17 +7,17 @@ import { ShareDayButton } from '@/components/daily-summary/ShareDayButton';
 import { TotalsTable } from '@/components/TotalsTable';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { BatchSummary, LocalDate } from '@/lib/types';
-import { AppText } from '@/ui/AppText';
 import { Column, Row } from '@/ui/Flex';
 import { IconButton } from '@/ui/IconButton';
+import { SectionHeading } from '@/ui/SectionHeading';
 
-interface DaySummaryProps {
+interface DayHeaderProps {
   date: LocalDate;
   batches: BatchSummary[];
 }
 
 /** The heading of a day with its actions, and its totals if it has batches. */
-export function DaySummary({ date, batches }: DaySummaryProps): ReactNode {
+export function DayHeader({ date, batches }: DayHeaderProps): ReactNode {
   const { t } = useTranslation();
   const dateText = useFormatters().formatDate(date, 'longWeekdayDate');
   // The no-break space makes a long heading wrap after the weekday.
@@ -28,9 +28,7 @@ export function DaySummary({ date, batches }: DaySummaryProps): ReactNode {
     <Column gap="md">
       <Row gap="md">
         <Column flex={1}>
-          <AppText role="heading" variant="titleSmall">
-            {heading}
-          </AppText>
+          <SectionHeading>{heading}</SectionHeading>
         </Column>
         {hasBatches && <ShareDayButton date={date} />}
         <IconButton

@@ -7,4 +7,4 @@ export type Language = (typeof LANGUAGES)[number];
 /** Each language in its own script, so it can be found whichever language is active. */
 export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', hi: 'हिन्दी' };
 
-export const CATALOGS: Record<Language, typeof en> = { en, hi };
+export const TRANSLATIONS: Record<Language, typeof en> = { en, hi };

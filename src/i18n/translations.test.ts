@@ -1,4 +1,4 @@
-import { CATALOGS } from './catalogs';
+import { TRANSLATIONS } from './translations';
 
 function listEntries(node: object, prefix = ''): [key: string, text: string][] {
   return Object.entries(node).flatMap(([key, value]) =>
@@ -13,11 +13,11 @@ function mapPlaceholders(catalog: object) {
 }
 
 it('has the same keys and placeholders in Hindi and English', () => {
-  expect(mapPlaceholders(CATALOGS.hi)).toStrictEqual(mapPlaceholders(CATALOGS.en));
+  expect(mapPlaceholders(TRANSLATIONS.hi)).toStrictEqual(mapPlaceholders(TRANSLATIONS.en));
 });
 
 it('leaves no English word in the Hindi catalog', () => {
-  const untranslated = listEntries(CATALOGS.hi).filter(([, text]) =>
+  const untranslated = listEntries(TRANSLATIONS.hi).filter(([, text]) =>
     /[a-z]{3}/.test(text.replace(/{{.+?}}/g, ''))
   );
 

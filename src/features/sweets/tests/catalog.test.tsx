@@ -24,7 +24,7 @@ function listTileNames() {
     .map((tile) => tile.props.accessibilityLabel);
 }
 
-it('invites the user to add a sweet to an empty catalog', async () => {
+it('shows Add sweet in an empty catalog', async () => {
   await renderApp({ route: '/sweets' });
 
   expect(screen.getByText('No sweets here yet')).toBeOnTheScreen();

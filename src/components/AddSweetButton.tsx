@@ -5,7 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/ui/Button';
 
-interface AddSweetButtonProps extends Pick<ComponentProps<typeof Button>, 'size' | 'style'> {
+interface AddSweetButtonProps extends Pick<
+  ComponentProps<typeof Button>,
+  'variant' | 'size' | 'style'
+> {
   /** The initial name of the new sweet. */
   name?: string;
 }

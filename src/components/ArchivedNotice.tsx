@@ -5,18 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 
-interface ArchivedSweetNoticeProps {
+interface ArchivedNoticeProps {
   name: string;
-  hasChanges: boolean;
+  restoreLabel: string;
   onRestore: () => void;
 }
 
-/** Says that the form's own sweet is archived, and offers to restore it. */
-export function ArchivedSweetNotice({
-  name,
-  hasChanges,
-  onRestore,
-}: ArchivedSweetNoticeProps): ReactNode {
+export function ArchivedNotice({ name, restoreLabel, onRestore }: ArchivedNoticeProps): ReactNode {
   const { t } = useTranslation();
 
   return (
@@ -26,13 +21,7 @@ export function ArchivedSweetNotice({
       title={t('common.archivedName.title', { name })}
       message={t('common.archivedName.message')}
     >
-      <Button
-        grow
-        variant="secondary"
-        size="small"
-        label={hasChanges ? t('sweets.restore.withChanges') : t('common.restore')}
-        onPress={onRestore}
-      />
+      <Button grow variant="secondary" size="small" label={restoreLabel} onPress={onRestore} />
     </Notice>
   );
 }

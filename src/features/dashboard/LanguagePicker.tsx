@@ -3,22 +3,21 @@ import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '@/hooks/useLanguage';
 import { useSavePreferences } from '@/hooks/useSavePreferences';
-import { LANGUAGE_NAMES, LANGUAGES } from '@/i18n/catalogs';
+import { LANGUAGE_NAMES, LANGUAGES } from '@/i18n/translations';
 import { ChipGroup } from '@/ui/ChipGroup';
 
-export function LanguagePicker({ fill }: { fill?: boolean }): ReactNode {
+export function LanguagePicker(): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const savePreferences = useSavePreferences();
+  const saveMutation = useSavePreferences();
 
   return (
     <ChipGroup
-      fill={fill}
       label={t('common.language')}
       options={LANGUAGES}
       value={language}
       formatOption={(option) => LANGUAGE_NAMES[option]}
-      onChange={(option) => savePreferences.mutate({ language: option })}
+      onChange={(option) => saveMutation.mutate({ language: option })}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { createId } from '@/lib/ids';
-import type { Services } from '@/services/types';
+
+import type { Services } from './types';
 
 export type PhotoServices = Pick<Services, 'files' | 'photos'>;
 

@@ -2,15 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { AddSweetButton } from '@/components/AddSweetButton';
 import { spacing } from '@/theme';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { useLayout } from '@/ui/useLayout';
 
-import { AddSweetButton } from './AddSweetButton';
-
-interface CatalogEmptyStateProps {
+interface SweetCatalogEmptyStateProps {
   searchName: string;
   showsArchived: boolean;
   /** The number of sweets that match the search and that the archived toggle hides. */
@@ -18,12 +17,12 @@ interface CatalogEmptyStateProps {
   onToggleArchived: () => void;
 }
 
-export function CatalogEmptyState({
+export function SweetCatalogEmptyState({
   searchName,
   showsArchived,
   hiddenCount,
   onToggleArchived,
-}: CatalogEmptyStateProps): ReactNode {
+}: SweetCatalogEmptyStateProps): ReactNode {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
   const filter = showsArchived ? 'archived' : 'active';

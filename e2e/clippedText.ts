@@ -34,7 +34,7 @@ export function listClippedTexts(page: Page): Promise<string[]> {
       let canScrollVertically = false;
 
       for (let box = element.parentElement; box; box = box.parentElement) {
-        const { display, overflowX, overflowY } = getComputedStyle(box);
+        const { display, position, overflowX, overflowY } = getComputedStyle(box);
         if (overflowX === 'auto') {
           return false;
         }
@@ -47,6 +47,10 @@ export function listClippedTexts(page: Page): Promise<string[]> {
           : Math.max(bounds.top - top, bottom - bounds.bottom);
         if (display !== 'contents' && Math.max(horizontalExcess, verticalExcess) > TOLERANCE_PX) {
           return true;
+        }
+        // An absolute box such as a tooltip may extend past its parent, but not past the window.
+        if (position === 'absolute') {
+          return left < 0 || right > innerWidth;
         }
       }
       return false;

@@ -110,7 +110,7 @@ export const controlSizes = {
 } as const;
 
 /** The limits of the system font scale and the large-controls scale together. */
-export const maxTextScales = { body: 1.6, heading: 1.3 } as const;
+export const maxTextScales = { body: 1.6, heading: 1.3, icon: 1.25 } as const;
 
 /** Window sizes in dp. */
 export const breakpoints = {

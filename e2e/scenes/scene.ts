@@ -34,6 +34,9 @@ export async function openScene(
   await waitForAnimations(page);
 }
 
-export function waitForAnimations(page: Page) {
-  return page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+export async function waitForAnimations(page: Page) {
+  await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+  for (const sheet of await page.getByRole('dialog').elementHandles()) {
+    await sheet.waitForElementState('stable');
+  }
 }

@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Sweet } from '@/lib/types';
-import { spacing } from '@/theme';
+import { maxTextScales, spacing } from '@/theme';
 import { useTheme } from '@/ui/ThemeProvider';
 import { useMeasuredWidth } from '@/ui/useMeasuredWidth';
 
@@ -37,7 +37,7 @@ export function SweetGrid({
   const { formatUnit } = useFormatters();
   const { textScale } = useTheme();
   const { width, onLayout } = useMeasuredWidth(useWindowDimensions().width);
-  const minCellWidth = minTileWidth * textScale + 2 * CELL_PADDING;
+  const minCellWidth = minTileWidth * Math.min(textScale, maxTextScales.heading) + 2 * CELL_PADDING;
   const columnCount = Math.max(2, Math.floor((width - 2 * GRID_PADDING) / minCellWidth));
 
   return (

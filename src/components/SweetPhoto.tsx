@@ -46,7 +46,7 @@ export function SweetPhoto({
           {initial ? (
             <AppText
               isFixedSize
-              variant={variant === 'cover' ? 'titleLarge' : 'titleMedium'}
+              variant={variant === 'cover' ? 'figureHero' : 'titleMedium'}
               color="textSecondary"
             >
               {initial}

@@ -86,16 +86,24 @@ it('lists the last ten quantities in one unit', async () => {
   }
   await insertTestBatch(database, sweet, { unit: 'kg' });
 
-  expect(await listRecentQuantities(database, sweet.id, 'pcs')).toEqual([
+  expect(await listRecentQuantities(database, sweet.id, 'pcs', TODAY)).toEqual([
     12_000, 11_000, 10_000, 9000, 8000, 7000, 6000, 5000, 4000, 3000,
   ]);
+});
+
+it('does not take a batch in the future as the latest', async () => {
+  const sweet = await insertSweetMadeOn('Peda', [TODAY, '2031-01-01']);
+
+  expect((await getLatestBatch(database, sweet.id, TODAY))?.producedAt).toBe(
+    '2027-01-08T09:00:00+05:30'
+  );
 });
 
 it('reads recent batches through indexes', async () => {
   const scans = await listHistoryScans(database, async (reader) => {
     await listFrequentSweets(reader, TODAY);
-    await getLatestBatch(reader, 'id');
-    await listRecentQuantities(reader, 'id', 'kg');
+    await getLatestBatch(reader, 'id', TODAY);
+    await listRecentQuantities(reader, 'id', 'kg', TODAY);
   });
 
   expect(scans).toEqual([]);

@@ -56,26 +56,34 @@ export function listFrequentSweets(reader: SqlReader, today: LocalDate): Promise
   );
 }
 
-export async function getLatestBatch(reader: SqlReader, sweetId: string): Promise<Batch | null> {
-  const [batch] = await queryBatches(reader, `WHERE sweet_id = ? ${ORDER_BY_NEWEST} LIMIT 1`, [
-    sweetId,
-  ]);
+/** Ignores batches after `today`, which a backup from a device with a wrong clock can hold. */
+export async function getLatestBatch(
+  reader: SqlReader,
+  sweetId: string,
+  today: LocalDate
+): Promise<Batch | null> {
+  const [batch] = await queryBatches(
+    reader,
+    `WHERE sweet_id = ? AND produced_date <= ? ${ORDER_BY_NEWEST} LIMIT 1`,
+    [sweetId, today]
+  );
   return batch ?? null;
 }
 
-/** Lists the quantities of the last ten batches of a sweet in `unit`. */
+/** Lists the quantities of the last ten batches of a sweet in `unit`, up to `today`. */
 export async function listRecentQuantities(
   reader: SqlReader,
   sweetId: string,
-  unit: BatchUnit
+  unit: BatchUnit,
+  today: LocalDate
 ): Promise<Thousandths[]> {
   const rows = await reader.query<{ quantity: Thousandths }>(
     `SELECT quantity_produced AS quantity
      FROM batch
-     WHERE sweet_id = ? AND unit = ?
+     WHERE sweet_id = ? AND unit = ? AND produced_date <= ?
      ${ORDER_BY_NEWEST}
      LIMIT ${RECENT_QUANTITY_COUNT}`,
-    [sweetId, unit]
+    [sweetId, unit, today]
   );
   return rows.map((row) => row.quantity);
 }

@@ -46,6 +46,10 @@ it('formats a Hindi date with Latin digits', () => {
   expect(hindi.formatDate('2027-01-08', 'fullDate')).toBe('शुक्रवार 8 जनवरी 2027');
 });
 
+it('does not abbreviate a Hindi month', () => {
+  expect(hindi.formatDate('2027-01-08', 'dayMonth')).toBe('8 जनवरी');
+});
+
 it('formats a Hindi time with its part of the day', () => {
   expect(hindi.formatTime('2027-01-08T14:40:00+05:30')).toBe('दोपहर 2:40');
 });

@@ -28,7 +28,7 @@ const DATE_PATTERNS = {
   longWeekdayDate: 'EEEE d MMMM',
   fullDate: 'EEEE d MMMM yyyy',
   monthYear: 'LLLL yyyy',
-  month: 'LLL',
+  month: 'MMM',
   weekday: 'EEE',
 };
 
@@ -76,7 +76,7 @@ export function createFormatters(
   locale: DeviceLocale,
   currency: string
 ): Formatters {
-  const { units, timePattern } = TRANSLATIONS[language].common;
+  const { units, monthPattern, timePattern } = TRANSLATIONS[language].common;
   const dateOptions = { locale: DATE_LOCALES[language] };
   const formatNumber = createNumberFormatter(locale, 0, 3);
   const formatTenths = createNumberFormatter(locale, 1, 1);
@@ -101,7 +101,11 @@ export function createFormatters(
       const formatValue = value % MINOR_UNITS_PER_UNIT === 0 ? formatNumber : formatHundredths;
       return `${currencyPrefix}${formatValue(value / MINOR_UNITS_PER_UNIT)}`;
     },
-    formatDate: (date, style) => format(parseISO(date), DATE_PATTERNS[style], dateOptions),
+    formatDate: (date, style) => {
+      // Abbreviated Hindi months read as other words, so that language spells them out.
+      const pattern = DATE_PATTERNS[style].replace(/\bMMM\b/, monthPattern);
+      return format(parseISO(date), pattern, dateOptions);
+    },
     formatTime: (dateTime) => {
       const time = parseISO(`${TIME_REFERENCE_DATE}T${getWrittenTime(dateTime)}`);
       return format(time, locale.uses24HourClock ? 'HH:mm' : timePattern, dateOptions);

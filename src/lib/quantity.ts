@@ -19,12 +19,14 @@ const PLAIN_DECIMAL = /^(\d*)(?:[.,](\d*))?$/;
 /** One separator before three digits: `1,200` is either 1200 or 1.2. */
 const SINGLE_GROUP = /^[1-9]\d{0,2}[.,]\d{3}$/;
 /** Western or Indian digit groups, then an optional fraction after a different separator. */
-const GROUPED_DECIMAL = /^[1-9]\d{0,2}([.,\s])(?:\d{2,3}\1)*\d{3}(?:(?!\1)[.,]\d*)?$/;
+const GROUPED_DECIMAL = /^[1-9]\d{0,2}([.,\s])(?:\d{2,3}\1)*\d{3}(?:(?!\1)[.,]\d+)?$/;
 
 /** Removes group separators where they cannot be a decimal separator: `1,23,456`, `1,200.5`. */
-function removeGrouping(text: string): string {
+function removeGrouping(text: string, decimalSeparator: DecimalSeparator): string {
   const groupSeparator = GROUPED_DECIMAL.exec(text)?.[1];
-  return groupSeparator && !SINGLE_GROUP.test(text) ? text.replaceAll(groupSeparator, '') : text;
+  const isGrouped =
+    groupSeparator && groupSeparator !== decimalSeparator && !SINGLE_GROUP.test(text);
+  return isGrouped ? text.replaceAll(groupSeparator, '') : text;
 }
 
 function classifyInvalidText(text: string): DecimalError {
@@ -46,7 +48,8 @@ export function parseDecimal(
   decimalPlaces: number,
   decimalSeparator: DecimalSeparator
 ): DecimalResult {
-  const normalizedText = removeGrouping(convertToLatinDigits(text).replace('\u066b', '.').trim());
+  const latinText = convertToLatinDigits(text).replace('\u066b', decimalSeparator).trim();
+  const normalizedText = removeGrouping(latinText, decimalSeparator);
   const [, integerDigits = '', fractionDigits = ''] = PLAIN_DECIMAL.exec(normalizedText) ?? [];
   if (integerDigits === '' && fractionDigits === '') {
     return { error: classifyInvalidText(normalizedText) };

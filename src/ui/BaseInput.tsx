@@ -8,7 +8,10 @@ import { ScrollToInputContext } from './sheet/SheetScrollView';
 import { getTextStyle } from './textStyle';
 import { useTheme } from './ThemeProvider';
 
-export interface InputHandle {
+/** With the `selectTextOnFocus` prop, iOS ignores a tap and Android selects on a later layout. */
+const USES_SELECTION_COMMAND = Platform.OS === 'ios' || Platform.OS === 'android';
+
+interface InputHandle {
   /** Focuses the input and scrolls it into view, even if it already has the focus. */
   focus(): void;
 }
@@ -27,6 +30,7 @@ export function BaseInput({
   label,
   value,
   variant = 'bodyLarge',
+  selectTextOnFocus = false,
   onFocus,
   style,
   ...inputProps
@@ -60,14 +64,14 @@ export function BaseInput({
       aria-label={label}
       value={value}
       disableFullscreenUI
+      selectTextOnFocus={selectTextOnFocus && !USES_SELECTION_COMMAND}
       keyboardAppearance={colorScheme}
       allowFontScaling={false}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.text}
       onFocus={(event) => {
         scrollToInput(inputRef.current);
-        // iOS applies `selectTextOnFocus` to a `focus` call but not to a tap.
-        if (Platform.OS === 'ios' && inputProps.selectTextOnFocus) {
+        if (selectTextOnFocus && USES_SELECTION_COMMAND) {
           inputRef.current?.setSelection(0, value.length);
         }
         onFocus?.(event);

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { ColorName } from '@/theme';
+import { maxTextScales, type ColorName } from '@/theme';
 
 import { useTheme } from './ThemeProvider';
 
@@ -18,7 +18,11 @@ export function Icon({ icon: Glyph, color = 'text', size = 20 }: IconProps): Rea
 
   return (
     <View aria-hidden>
-      <Glyph color={colors[color]} size={size * textScale} strokeWidth={2.2} />
+      <Glyph
+        color={colors[color]}
+        size={size * Math.min(textScale, maxTextScales.icon)}
+        strokeWidth={2.2}
+      />
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, spacing, springs } from '@/theme';
+import { maxTextScales, radii, spacing, springs } from '@/theme';
 
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
@@ -115,8 +115,8 @@ const useStyles = createStylesHook(({ colors, textScale }) => ({
   barItems: { flexDirection: 'row' },
   item: { alignItems: 'center', gap: 2 },
   iconBox: {
-    width: INDICATOR_SIZE.width * textScale,
-    height: INDICATOR_SIZE.height * textScale,
+    width: INDICATOR_SIZE.width * Math.min(textScale, maxTextScales.icon),
+    height: INDICATOR_SIZE.height * Math.min(textScale, maxTextScales.icon),
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -94,14 +94,15 @@ export function ToastHost(): ReactNode {
 const useStyles = createStylesHook(({ colors, targetSize }) => ({
   toast: {
     alignSelf: 'center',
-    maxWidth: '90%',
-    minHeight: targetSize,
+    width: '94%',
+    maxWidth: 440,
+    minHeight: targetSize + spacing.xl,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.button,
     borderWidth: borderWidths.outline,
   },
   success: { backgroundColor: colors.ink, borderColor: colors.textSecondary },
   error: { backgroundColor: colors.errorContainer, borderColor: colors.error },
-  message: { paddingVertical: spacing.sm },
+  message: { flexGrow: 1, paddingVertical: spacing.sm },
   action: { minHeight: targetSize, justifyContent: 'center', paddingHorizontal: spacing.sm },
 }));

@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 
 import { copyNewerBatches, deleteAllBatches } from '@/db/backup/batchTransfer';
@@ -64,6 +65,13 @@ async function replaceShop(
   };
 }
 
+function isEmptyMerge({ source, device, differences }: ShopComparison): boolean {
+  const hasRecordChanges = Object.values(differences).some(
+    ({ sourceOnlyCount, newerCount }) => sourceOnlyCount + newerCount > 0
+  );
+  return !hasRecordChanges && isEqual(mergeSettings(source, device), device.settings);
+}
+
 const SHOP_WRITERS = { merge: mergeShop, replace: replaceShop };
 
 /**
@@ -80,6 +88,11 @@ export function applyImport(
 
   return runWithSource(database, sourcePath, async (connection) => {
     const comparison = await compareShops(connection, source, now);
+    // Only the last import can be undone, so one that changes nothing keeps the earlier snapshot.
+    if (mode === 'merge' && isEmptyMerge(comparison)) {
+      return runInTransaction(connection, () => mergeShop(connection, comparison, onProgress));
+    }
+
     const databaseName = await writeSnapshotFile(connection, sqlite);
 
     return runInTransaction(connection, async () => {

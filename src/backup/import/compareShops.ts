@@ -9,6 +9,7 @@ import type { SqlReader } from '@/services/types';
 
 import { getShop, type Shop } from '../shop';
 import { compareRecords } from './compareRecords';
+import { mergeCatalog } from './mergeCatalog';
 import { findOmittedCurrency, hasConflictingSettings } from './mergeSettings';
 import type { ImportPreview, ImportSource, RecordDifferences, ShopOverview } from './types';
 
@@ -66,6 +67,7 @@ export function createPreview(
     merge: {
       added: mapValues(differences, (difference) => difference.sourceOnlyCount),
       updated: mapValues(differences, (difference) => difference.newerCount),
+      renames: mergeCatalog(source.catalog, device.catalog, true).renames,
       omittedCurrency: findOmittedCurrency(source, device),
     },
     replace: {

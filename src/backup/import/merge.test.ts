@@ -1,6 +1,12 @@
 import times from 'lodash/times';
 
-import { createTestDevice, exportText, importFile, readShopData } from '@test/backupDevice';
+import {
+  createTestDevice,
+  exportText,
+  importFile,
+  readShopData,
+  undoImport,
+} from '@test/backupDevice';
 import {
   buildFile,
   buildFileBatch,
@@ -39,6 +45,23 @@ it('keeps 4 reasons and 6 ingredients when two fresh installs are merged', async
 
   const { wasteReasons, ingredients } = await readShopData(device);
   expect([wasteReasons.length, ingredients.length]).toEqual([4, 6]);
+});
+
+it('keeps the undo of a Replace after a Merge that changes nothing', async () => {
+  const device = await createTestDevice(buildFile());
+  const fileWithoutBatches = buildFile({ batches: [] });
+  await importFile(device, fileWithoutBatches, 'replace');
+  await importFile(device, fileWithoutBatches, 'merge');
+
+  await undoImport(device);
+
+  expect((await readShopData(device)).batches).toHaveLength(1);
+});
+
+it('previews the names that get a suffix', async () => {
+  const { preview } = await mergeFile(buildSweets({ 10: 'Peda' }), buildSweets({ 11: 'Peda' }));
+
+  expect(preview.merge.renames).toMatchObject([{ name: 'Peda (2)' }]);
 });
 
 it('adds and updates nothing when the same file is merged twice', async () => {

@@ -29,6 +29,7 @@ export interface ImportPreview extends Pick<ImportSource, 'createdAt' | 'damaged
   merge: {
     added: RecordCounts;
     updated: RecordCounts;
+    renames: Rename[];
     /** The currency of the source's values if Merge omits them; otherwise `null`. */
     omittedCurrency: string | null;
   };

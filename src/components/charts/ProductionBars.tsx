@@ -17,9 +17,9 @@ const SERIES = [
 
 const BAR_TO_COLUMN_RATIO = 0.38;
 const MAX_BAR_WIDTH = 24;
-/** An outline would hide the fill of a narrower bar. */
-const MIN_OUTLINED_BAR_WIDTH = 6;
-const OUTLINE_WIDTH = 1.25;
+/** The full outline would hide the fill of a narrower bar. */
+const MIN_WIDE_BAR_WIDTH = 6;
+const OUTLINE_WIDTHS = { wideBar: 1, narrowBar: 0.5 };
 /** The share of the y axis that keeps the bar of a very small quantity visible. */
 const MIN_BAR_HEIGHT_RATIO = 0.02;
 
@@ -36,7 +36,8 @@ export const ProductionBars = memo(function ProductionBars({
 }: ProductionBarsProps): ReactNode {
   const { colors } = useTheme();
   const barWidth = Math.min((frame.width / days.length) * BAR_TO_COLUMN_RATIO, MAX_BAR_WIDTH);
-  const strokeWidth = barWidth >= MIN_OUTLINED_BAR_WIDTH ? OUTLINE_WIDTH : 0;
+  const strokeWidth =
+    barWidth >= MIN_WIDE_BAR_WIDTH ? OUTLINE_WIDTHS.wideBar : OUTLINE_WIDTHS.narrowBar;
   const minimumQuantity = axisMaximum * MIN_BAR_HEIGHT_RATIO;
 
   return SERIES.map(({ field, alignment, color, testID }) => (

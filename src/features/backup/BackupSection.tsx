@@ -8,7 +8,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getLastRestoreDate, getRestorableSnapshot } from '@/backup/snapshotExpiry';
+import { getLastRestoreDate } from '@/backup/snapshotExpiry';
 import { getLastExportAt } from '@/db/backup/exportQueries';
 import type { Snapshot } from '@/db/backup/snapshots';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
@@ -23,6 +23,8 @@ import { Column, Row } from '@/ui/Flex';
 import { Icon } from '@/ui/Icon';
 import { ListCard } from '@/ui/ListCard';
 import { ListRow } from '@/ui/ListRow';
+
+import { useRestorableSnapshot } from './useRestorableSnapshot';
 
 function formatLastExport(t: TFunction, lastExportAt: Timestamp | null, today: LocalDate): string {
   if (lastExportAt === null) {
@@ -59,9 +61,7 @@ export function BackupSection(): ReactNode {
   const today = useCurrentDate();
   const pickBackupFile = usePickBackupFile();
   const { data: lastExportAt } = useDatabaseQuery(['lastExportAt'], getLastExportAt);
-  const { data: snapshot } = useDatabaseQuery(['snapshot', today], (database) =>
-    getRestorableSnapshot(database, today)
-  );
+  const snapshot = useRestorableSnapshot();
 
   return (
     <>

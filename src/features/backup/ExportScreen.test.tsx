@@ -65,7 +65,7 @@ describe('Export JSON', () => {
     jest.spyOn(services.files, 'writeFile').mockRejectedValueOnce(new Error('No space left'));
     await pressExport();
 
-    await pressExport('Export again');
+    await pressExport('Try again');
 
     expect(screen.getByText('Exported')).toBeOnTheScreen();
   });

@@ -72,21 +72,24 @@ function ExportSheet({ onRestart }: { onRestart: () => void }): ReactNode {
     return { file, isShared };
   });
 
-  const footer =
-    state.status === 'running' ? (
-      <Button variant="secondary" label={t('common.cancel')} onPress={closeRoute} />
-    ) : (
-      <Row gap="md" wrap>
-        <Button
-          grow
-          variant="secondary"
-          icon={Share2}
-          label={t('backup.export.again')}
-          onPress={onRestart}
-        />
-        <Button grow label={t('common.done')} onPress={closeRoute} />
-      </Row>
-    );
+  const isExported = state.status === 'done' && state.result.isShared;
+  const footer = !isExported ? (
+    <Row gap="md" wrap>
+      <Button grow variant="secondary" label={t('common.cancel')} onPress={closeRoute} />
+      {state.status !== 'running' && <Button grow label={t('common.retry')} onPress={onRestart} />}
+    </Row>
+  ) : (
+    <Row gap="md" wrap>
+      <Button
+        grow
+        variant="secondary"
+        icon={Share2}
+        label={t('backup.export.again')}
+        onPress={onRestart}
+      />
+      <Button grow label={t('common.done')} onPress={closeRoute} />
+    </Row>
+  );
 
   return (
     <Sheet title={t('backup.export.title')} footer={footer} onClose={closeRoute}>

@@ -146,7 +146,7 @@ describe('the preview', () => {
     'Sweets: In the file 12, On this device 1',
     'Batches: In the file 84, On this device 1',
     'Latest batch: In the file 8 Jan, On this device 8 Jan',
-    'Merge. Adds 12 sweets, 5 ingredients and 84 batches.',
+    'Merge. Adds 12 sweets, 5 ingredients and 84 batches. 1 name is already in use, so it is added as Kaju Katli (2).',
     'Replace all data. Removes 1 sweet and 1 batch that only this device has.',
   ])('of a month says "%s"', async (label) => {
     await openPreview(MONTH_FILE);
@@ -248,7 +248,7 @@ describe('undo', () => {
     const { connection } = await replaceWithMonth();
 
     await pressButton('Undo last import');
-    await pressButton('Replace all data');
+    await pressButton('Undo import');
 
     expect(screen.getByText('Import undone')).toBeOnTheScreen();
     expect(await connection.query('SELECT sweet_id FROM batch')).toEqual([{ sweet_id: SWEET_ID }]);

@@ -75,7 +75,9 @@ function ImportAction({ input, state }: ImportStepProps): ReactNode {
     return (
       <Button
         variant={isDestructive(state.mode, state.preview) ? 'destructive' : 'primary'}
-        label={t(`backup.modes.${state.mode}`)}
+        label={t(
+          input.kind === 'snapshot' ? 'backup.snapshot.confirm' : `backup.modes.${state.mode}`
+        )}
         onPress={state.confirmMode}
       />
     );
@@ -83,7 +85,12 @@ function ImportAction({ input, state }: ImportStepProps): ReactNode {
   if (state.step === 'failed' && input.kind === 'file') {
     return <Button label={t('backup.chooseFile')} onPress={pickBackupFile} />;
   }
-  return <Button label={t('common.done')} onPress={closeRoute} />;
+  return (
+    <Button
+      label={t(state.step === 'done' ? 'common.done' : 'common.goBack')}
+      onPress={closeRoute}
+    />
+  );
 }
 
 /** Takes a backup file or a snapshot from validation through the preview to the summary. */

@@ -64,12 +64,14 @@ export function BatchDetailSheet({ batch, sweet, ingredients, reasons }: BatchDe
         label={t('batchDetail.delete')}
         onPress={() => setIsConfirmingDelete(true)}
       />
-      <Button
-        grow
-        variant="secondary"
-        label={t('common.makeAgain')}
-        onPress={() => router.replace(`/batch/${batch.id}/duplicate`)}
-      />
+      {!sweet.archived && (
+        <Button
+          grow
+          variant="secondary"
+          label={t('common.makeAgain')}
+          onPress={() => router.replace(`/batch/${batch.id}/duplicate`)}
+        />
+      )}
       <Button
         grow
         label={t('common.edit')}

@@ -3,8 +3,8 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { DraftStatusNotice } from '@/components/DraftStatusNotice';
 import { FormTextField } from '@/components/FormTextField';
-import { OutdatedDraftNotice } from '@/components/OutdatedDraftNotice';
 import { useSweets } from '@/hooks/catalogQueries';
 import { useCloseRoute } from '@/hooks/useCloseRoute';
 import { resolveUnitValue } from '@/lib/wasteValue';
@@ -77,7 +77,7 @@ export function BatchForm({ initialForm }: { initialForm: InitialBatchForm }): R
         onDiscard={draft.discardDraft}
         onClose={closeRoute}
       >
-        {draftStatus === 'outdated' && <OutdatedDraftNotice />}
+        {storedBatch && draftStatus && <DraftStatusNotice status={draftStatus} />}
         <Columns
           isSideBySide={hasTwoColumns}
           first={

@@ -61,9 +61,13 @@ export function useBatchForm({
   });
 
   const saveMutation = useDatabaseMutation(
-    (database, { values }: { values: BatchFormValues; afterSave: AfterSave }, now) => {
+    async (database, { values }: { values: BatchFormValues; afterSave: AfterSave }, now) => {
+      // An unchanged batch keeps its `updatedAt`, so it cannot win a merge against a real edit.
+      if (storedBatch && !draft.hasChanges()) {
+        return;
+      }
       void draft.flushDraft();
-      return saveBatch(database, toBatchInput(values, separator, now), now);
+      await saveBatch(database, toBatchInput(values, separator, now), now);
     },
     {
       onSuccess: (_result, { values, afterSave }) => {

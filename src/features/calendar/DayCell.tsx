@@ -9,7 +9,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import type { LocalDate } from '@/lib/types';
 import { isAboveTarget } from '@/lib/yield';
 import { useWasteTarget } from '@/state/preferences';
-import { borderWidths, radii, typography } from '@/theme';
+import { borderWidths, radii, spacing, typography } from '@/theme';
 import { AppPressable } from '@/ui/AppPressable';
 import { AppText } from '@/ui/AppText';
 import { Row } from '@/ui/Flex';
@@ -24,7 +24,7 @@ const HEIGHT_RATIOS = { onePane: 0.056, twoPanes: 0.1 };
 
 /** These sizes ignore the text scale, because the width of a cell does too. */
 const DOT_SIZE = 6;
-const WARNING_SIZES = { phone: 12, tablet: 16 };
+const WARNING_SIZES = { phone: 14, tablet: 20 };
 
 interface DayCellProps {
   date: LocalDate;
@@ -33,7 +33,7 @@ interface DayCellProps {
   selection: DateSelection;
 }
 
-/** A day's number and batch count. Its dot is a warning sign if any unit is above the target. */
+/** A day's number and batch count, with a warning sign if any unit is above the target. */
 export function DayCell({ date, day, selection }: DayCellProps): ReactNode {
   const { t } = useTranslation();
   const { formatCount, formatDate } = useFormatters();
@@ -84,18 +84,18 @@ export function DayCell({ date, day, selection }: DayCellProps): ReactNode {
       >
         {formatCount(parseISO(date).getDate())}
       </AppText>
-      <Row style={styles.mark}>
-        {exceedsTarget && (
+      {exceedsTarget && (
+        <View aria-hidden style={styles.warning}>
           <TriangleAlert
-            aria-hidden
             size={isTablet ? WARNING_SIZES.tablet : WARNING_SIZES.phone}
-            color={colors[markColor]}
+            color={colors.onWasteContainer}
+            fill={colors.surface}
             strokeWidth={2.8}
           />
-        )}
-        {day && !exceedsTarget && (
-          <View style={[styles.dot, { backgroundColor: colors[markColor] }]} />
-        )}
+        </View>
+      )}
+      <Row style={styles.mark}>
+        {day && <View style={[styles.dot, { backgroundColor: colors[markColor] }]} />}
         {day && (
           <AppText variant="labelSmall" color={markColor} isFixedSize={!isTablet}>
             {formatCount(day.batches.length)}
@@ -125,5 +125,6 @@ const useStyles = createStylesHook(({ colors, textScale }) => ({
     minHeight: typography.labelSmall.lineHeight * textScale,
     marginHorizontal: -2 * borderWidths.outline,
   },
+  warning: { position: 'absolute', top: -spacing.xs, right: -spacing.xs },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: radii.pill },
 }));

@@ -18,6 +18,9 @@ import { showToast } from '@/ui/toast';
 
 import { usePendingPhotoRecovery } from './usePendingPhotoRecovery';
 
+/** An edit route restores the draft of its id, also if that record has not been saved yet. */
+const FORM_ROUTES = { batch: '/batch/[id]/edit', sweet: '/sweet/[id]' } as const;
+
 function DraftNotice({ draft }: { draft: Draft }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
@@ -54,7 +57,9 @@ function DraftNotice({ draft }: { draft: Draft }): ReactNode {
         grow
         size="small"
         label={t('dashboard.draft.continue')}
-        onPress={() => router.navigate(`/${draft.kind}/${draft.recordId}/draft`)}
+        onPress={() =>
+          router.navigate({ pathname: FORM_ROUTES[draft.kind], params: { id: draft.recordId } })
+        }
       />
     </Notice>
   );

@@ -1,37 +1,39 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { spacing } from '@/theme';
+import { useFormatters } from '@/hooks/useFormatters';
 import { Card } from '@/ui/Card';
-import { EmptyState } from '@/ui/EmptyState';
+import { EmptyStateCard } from '@/ui/EmptyStateCard';
+import { LabeledFigure } from '@/ui/Figure';
 import { Row } from '@/ui/Flex';
-import { SectionHeading } from '@/ui/SectionHeading';
 import { useLayout } from '@/ui/useLayout';
 
-import type { WasteTrend } from './loadDashboard';
+import { type WasteTrend } from './loadDashboard';
 import { LogBatchButton } from './LogBatchButton';
 import { TrendSparkline } from './TrendSparkline';
 
 export function EmptyDayCard({ trend }: { trend: WasteTrend | null }): ReactNode {
   const { t } = useTranslation();
+  const { formatPercent } = useFormatters();
   const { isCompact } = useLayout();
 
   return (
     <>
-      <Card variant="tinted" style={!isCompact && !trend && styles.loneCard}>
-        <EmptyState
-          size={isCompact && trend ? 'small' : 'large'}
-          title={t('dashboard.noBatches')}
-          message={t('dashboard.emptyDayMessage')}
-        >
-          <LogBatchButton variant="primary" />
-        </EmptyState>
-      </Card>
+      <EmptyStateCard
+        size={isCompact && trend ? 'small' : 'large'}
+        title={t('dashboard.noBatches')}
+        message={t('dashboard.emptyDayMessage')}
+      >
+        <LogBatchButton variant="primary" />
+      </EmptyStateCard>
       {trend && (
         <Card>
-          <Row gap="lg">
-            <SectionHeading>{t('common.wastePercent')}</SectionHeading>
+          <Row gap="lg" wrap>
+            <LabeledFigure
+              variant="figureLarge"
+              label={t('common.waste')}
+              value={formatPercent(trend.wastePermille)}
+            />
             <TrendSparkline trend={trend} color="onWasteContainer" />
           </Row>
         </Card>
@@ -39,7 +41,3 @@ export function EmptyDayCard({ trend }: { trend: WasteTrend | null }): ReactNode
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  loneCard: { alignSelf: 'center', width: '100%', maxWidth: 560, paddingVertical: spacing.xxxl },
-});

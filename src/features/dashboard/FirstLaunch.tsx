@@ -21,12 +21,18 @@ export function FirstLaunch(): ReactNode {
   const { t } = useTranslation();
   const { hasTwoPanes, isTablet } = useLayout();
   const pickBackupFile = usePickBackupFile();
+  const languagePicker = (
+    <Column align="center">
+      <LanguagePicker />
+    </Column>
+  );
 
   return (
     <ScrollView
       contentContainerStyle={[screenContentStyles.singlePane, isTablet && styles.centered]}
     >
-      <Column gap="xl" style={[styles.content, hasTwoPanes && styles.sideBySide]}>
+      <Column gap="lg" style={[styles.content, hasTwoPanes && styles.sideBySide]}>
+        {!hasTwoPanes && languagePicker}
         <Card variant="tinted" style={hasTwoPanes && styles.mainPane}>
           <EmptyState title={t('dashboard.noBatches')} message={t('dashboard.firstLaunchMessage')}>
             <AddSweetButton />
@@ -44,9 +50,7 @@ export function FirstLaunch(): ReactNode {
             title={t('common.privacy.title')}
             message={t('common.privacy.message')}
           />
-          <Column align="center">
-            <LanguagePicker />
-          </Column>
+          {hasTwoPanes && languagePicker}
         </Column>
       </Column>
     </ScrollView>

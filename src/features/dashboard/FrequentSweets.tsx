@@ -14,6 +14,8 @@ import { useLayout } from '@/ui/useLayout';
 import { useMeasuredWidth } from '@/ui/useMeasuredWidth';
 
 const MIN_TILE_WIDTH = 116;
+/** A narrower tile would break a word of its name. */
+const MIN_NAME_WIDTH = 96;
 const ESTIMATED_GRID_WIDTH = 480;
 
 /** The "Make again" tiles: a grid beside the batch list, or one scrolling row above it. */
@@ -22,12 +24,14 @@ export function FrequentSweets({ latestBatches }: { latestBatches: BatchSummary[
   const { formatAmount } = useFormatters();
   const { hasTwoPanes: isGrid } = useLayout();
   const { width, onLayout } = useMeasuredWidth(ESTIMATED_GRID_WIDTH);
-  const minCellWidth = MIN_TILE_WIDTH * useTheme().textScale + spacing.md;
+  const { textScale } = useTheme();
+  const minCellWidth = MIN_TILE_WIDTH * textScale + spacing.md;
 
   // In the scrolling row, part of the next tile stays visible to show that there are more.
   const partialColumn = isGrid ? 0 : 0.4;
   const columnCount = Math.max(2, Math.floor((width + spacing.md) / minCellWidth - partialColumn));
-  const tileWidth = Math.floor((width + spacing.md) / (columnCount + partialColumn)) - spacing.md;
+  const cellWidth = Math.floor((width + spacing.md) / (columnCount + partialColumn));
+  const tileWidth = Math.max(cellWidth - spacing.md, MIN_NAME_WIDTH * textScale);
 
   const tiles = latestBatches.map(
     ({ id, sweetId, sweetName, photoUri, quantityProduced, unit }) => {

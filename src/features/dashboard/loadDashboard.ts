@@ -2,9 +2,14 @@ import { listBatchesInRange } from '@/db/batchQueries';
 import { listFrequentSweets } from '@/db/recentBatches';
 import { countSweets } from '@/db/sweets';
 import { createRangeEndingOn, listDates } from '@/lib/dates';
-import type { BatchSummary, LocalDate } from '@/lib/types';
+import type { BatchSummary, LocalDate, Permille } from '@/lib/types';
 import type { BatchUnit } from '@/lib/units';
-import { calculateDayTotals, type DayTotals, findMostUsedUnit } from '@/lib/yield';
+import {
+  calculateDayTotals,
+  calculateUnitTotals,
+  type DayTotals,
+  findMostUsedUnit,
+} from '@/lib/yield';
 import type { SqlReader } from '@/services/types';
 
 const TREND_DAY_COUNT = 7;
@@ -12,6 +17,7 @@ const TREND_DAY_COUNT = 7;
 export interface WasteTrend {
   unit: BatchUnit;
   days: DayTotals[];
+  wastePermille: Permille | null;
 }
 
 export interface DashboardData {
@@ -26,11 +32,14 @@ export async function loadDashboard(reader: SqlReader, today: LocalDate): Promis
   const range = createRangeEndingOn(today, TREND_DAY_COUNT);
   const batches = await listBatchesInRange(reader, range);
   const unit = findMostUsedUnit(batches);
+  const totals = calculateUnitTotals(batches).find((unitTotals) => unitTotals.unit === unit);
 
   return {
     hasSweets: (await countSweets(reader)) > 0,
     todayBatches: batches.filter((batch) => batch.producedDate === today),
-    trend: unit && { unit, days: calculateDayTotals(batches, unit, listDates(range)) },
+    trend: totals
+      ? { ...totals, days: calculateDayTotals(batches, totals.unit, listDates(range)) }
+      : null,
     frequentSweets: await listFrequentSweets(reader, today),
   };
 }

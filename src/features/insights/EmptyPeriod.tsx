@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { Card } from '@/ui/Card';
-import { EmptyState } from '@/ui/EmptyState';
+import { EmptyStateCard } from '@/ui/EmptyStateCard';
 import { Column } from '@/ui/Flex';
 import { screenContentStyles } from '@/ui/Screen';
 
@@ -21,11 +20,9 @@ export function EmptyPeriod({ filterBar, message, children }: EmptyPeriodProps):
     <ScrollView contentContainerStyle={screenContentStyles.singlePane}>
       <Column gap="md">
         {filterBar}
-        <Card variant="tinted">
-          <EmptyState title={t('insights.empty.title')} message={message}>
-            {children}
-          </EmptyState>
-        </Card>
+        <EmptyStateCard title={t('insights.empty.title')} message={message}>
+          {children}
+        </EmptyStateCard>
       </Column>
     </ScrollView>
   );

@@ -6,10 +6,11 @@ import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '@/hooks/useFormatters';
 import { type InsightsFilters, PERIOD_DAY_COUNTS } from '@/state/insightsFilters';
-import { spacing } from '@/theme';
+import { maxTextScales, spacing } from '@/theme';
 import { Chip } from '@/ui/Chip';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { Column, Row } from '@/ui/Flex';
+import { useTheme } from '@/ui/ThemeProvider';
 
 import { type PeriodSummary, selectUnitSummary } from './model/period';
 
@@ -25,6 +26,7 @@ interface FilterBarProps {
 export function FilterBar({ filters, period, isCondensed, onChange }: FilterBarProps): ReactNode {
   const { t } = useTranslation();
   const { formatUnit } = useFormatters();
+  const { textScale } = useTheme();
   const [isUnitListOpen, setIsUnitListOpen] = useState(false);
   const selectedUnit = selectUnitSummary(period, filters.unit)?.unit;
   const hasUnitChoice = period.units.length > 1;
@@ -39,9 +41,9 @@ export function FilterBar({ filters, period, isCondensed, onChange }: FilterBarP
       onChange={(dayCount) => onChange({ ...filters, dayCount })}
     />
   );
-  const unitChips = selectedUnit && (
+  const unitChips = selectedUnit && hasUnitChoice && (
     <ChipGroup
-      fill={isCondensed && hasUnitChoice}
+      fill={isCondensed}
       label={t('common.unit')}
       options={period.units.map(({ unit }) => unit)}
       value={selectedUnit}
@@ -52,6 +54,15 @@ export function FilterBar({ filters, period, isCondensed, onChange }: FilterBarP
       }}
     />
   );
+
+  if (isCondensed && textScale > maxTextScales.heading) {
+    return (
+      <Column gap="sm">
+        {rangeChips}
+        {unitChips}
+      </Column>
+    );
+  }
 
   if (!isCondensed) {
     return (
@@ -66,7 +77,7 @@ export function FilterBar({ filters, period, isCondensed, onChange }: FilterBarP
     <Column gap="sm">
       <Row gap="sm" align="flex-start">
         <Column flex={1}>{rangeChips}</Column>
-        {selectedUnit && hasUnitChoice ? (
+        {selectedUnit && hasUnitChoice && (
           <Chip
             label={formatUnit(selectedUnit)}
             accessibilityLabel={`${t('common.unit')}: ${formatUnit(selectedUnit)}`}
@@ -74,11 +85,9 @@ export function FilterBar({ filters, period, isCondensed, onChange }: FilterBarP
             trailingIcon={isUnitListOpen ? ChevronUp : ChevronDown}
             onPress={() => setIsUnitListOpen(!isUnitListOpen)}
           />
-        ) : (
-          unitChips
         )}
       </Row>
-      {hasUnitChoice && isUnitListOpen && unitChips}
+      {isUnitListOpen && unitChips}
     </Column>
   );
 }

@@ -54,7 +54,9 @@ it('says so when nothing was wasted', async () => {
     seed: async (database) => insertTestBatch(database, await insertTestSweet(database)),
   });
 
-  expect(screen.getByLabelText('Waste by reason')).toHaveTextContent(/No waste in this period/);
+  expect(screen.getByLabelText('Waste by reason')).toHaveTextContent(
+    /No waste recorded in this period/
+  );
 });
 
 it('ranks the sweets of the selected unit by waste %, marking those above the target', async () => {

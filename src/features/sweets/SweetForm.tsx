@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ArchivedNameNotice } from '@/components/ArchivedNameNotice';
 import { ArchivedNotice } from '@/components/ArchivedNotice';
+import { DraftStatusNotice } from '@/components/DraftStatusNotice';
 import { FormSheet } from '@/components/FormSheet';
-import { OutdatedDraftNotice } from '@/components/OutdatedDraftNotice';
 import { findByName } from '@/lib/names';
 import type { Sweet } from '@/lib/types';
 import { useCreatedSweet } from '@/state/createdSweet';
@@ -100,7 +100,7 @@ export function SweetForm({ initialForm, otherSweets, usage }: SweetFormProps): 
         onClose={closeForm}
       >
         <SheetScrollView>
-          {draftStatus === 'outdated' && <OutdatedDraftNotice />}
+          {storedSweet && draftStatus && <DraftStatusNotice status={draftStatus} />}
           {storedSweet?.archived && (
             <ArchivedNotice
               name={storedSweet.name}

@@ -50,10 +50,14 @@ export function useSaveSweet(
   } | null>(null);
 
   const mutation = useDatabaseMutation(
-    (database, { sweet, action, backfillsUnitValue }: SaveRequest, now) => {
+    async (database, { sweet, action, backfillsUnitValue }: SaveRequest, now) => {
+      // An unchanged sweet keeps its `updatedAt`, which decides a merge.
+      if (storedSweet && action === 'save' && !draft.hasChanges()) {
+        return;
+      }
       void draft.flushDraft();
       const { archived } = SAVE_ACTIONS[action];
-      return saveSweet(database, sweet, now, { archived, backfillsUnitValue });
+      await saveSweet(database, sweet, now, { archived, backfillsUnitValue });
     },
     {
       onSuccess: (_result, { sweet, action }) => {

@@ -37,6 +37,8 @@ export function SheetScrollView({ children }: { children: ReactNode }): ReactNod
   return (
     <ScrollView
       ref={scrollViewRef}
+      // A hardware keyboard can scroll the body even if it has no control.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={32}
       onScroll={({ nativeEvent }) => {

@@ -1,11 +1,13 @@
 import { Fragment, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { spacing } from '@/theme';
+import { maxTextScales, spacing } from '@/theme';
 import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { Divider } from '@/ui/Divider';
 import { Column, Row } from '@/ui/Flex';
+import { createStylesHook } from '@/ui/ThemeProvider';
+
+const LABEL_WIDTH = 104;
 
 interface FigureTableProps {
   headings: string[];
@@ -14,12 +16,20 @@ interface FigureTableProps {
 }
 
 export function FigureTable({ headings, rows }: FigureTableProps): ReactNode {
+  const styles = useStyles();
+
   return (
     <Card style={styles.card}>
       <Row aria-hidden gap="sm" align="flex-end">
         <Column style={styles.label} />
         {headings.map((heading) => (
-          <AppText key={heading} variant="labelSmall" color="textSecondary" style={styles.cell}>
+          <AppText
+            key={heading}
+            isFixedSize
+            variant="labelSmall"
+            color="textSecondary"
+            style={styles.cell}
+          >
             {heading}
           </AppText>
         ))}
@@ -51,8 +61,8 @@ export function FigureTable({ headings, rows }: FigureTableProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ textScale }) => ({
   card: { gap: spacing.sm, paddingVertical: spacing.md },
-  label: { flexGrow: 0, flexShrink: 0, flexBasis: '33%' },
+  label: { flexShrink: 0, width: LABEL_WIDTH * Math.min(textScale, maxTextScales.heading) },
   cell: { flexGrow: 1, flexBasis: 0, textAlign: 'right' },
-});
+}));

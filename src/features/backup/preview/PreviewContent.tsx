@@ -9,7 +9,6 @@ import { useTranslation } from 'react-i18next';
 import type { ImportInput } from '@/backup/import/importBackup';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getWrittenDate, toLocalDateTime } from '@/lib/dates';
-import { AppText } from '@/ui/AppText';
 import { Columns } from '@/ui/Columns';
 import { Column } from '@/ui/Flex';
 import { Notice } from '@/ui/Notice';
@@ -19,6 +18,7 @@ import { useLayout } from '@/ui/useLayout';
 import type { ModeChoice } from '../useImport';
 import { ComparisonTable } from './ComparisonTable';
 import { ModeOption } from './ModeOption';
+import { UndoHint } from './UndoHint';
 
 const INPUT_OPTIONS = {
   file: { icon: FileText, modes: ['merge', 'replace'] },
@@ -80,9 +80,7 @@ export function PreviewContent({ input, choice }: PreviewContentProps): ReactNod
               <ModeOption key={mode} mode={mode} choice={choice} />
             ))}
           </Column>
-          <AppText variant="bodySmall" color="textSecondary" align="center">
-            {t('backup.undoHint')}
-          </AppText>
+          <UndoHint input={input} />
         </>
       }
     />

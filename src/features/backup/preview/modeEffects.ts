@@ -34,9 +34,13 @@ function formatMergeEffects(t: TFunction, { merge }: ImportPreview): string {
   }
 
   const currency = merge.omittedCurrency;
-  return compact([...sentences, currency && t('backup.effects.omitsValues', { currency })]).join(
-    ' '
-  );
+  const [firstRename] = merge.renames;
+  return compact([
+    ...sentences,
+    firstRename &&
+      t('backup.effects.renames', { count: merge.renames.length, name: firstRename.name }),
+    currency && t('backup.effects.omitsValues', { currency }),
+  ]).join(' ');
 }
 
 function formatReplaceEffects(t: TFunction, { replace }: ImportPreview): string {

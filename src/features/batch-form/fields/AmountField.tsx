@@ -1,29 +1,27 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormatters } from '@/hooks/useFormatters';
 import { spacing } from '@/theme';
-import { AppPressable } from '@/ui/AppPressable';
-import { AppText } from '@/ui/AppText';
 import { BaseInput } from '@/ui/BaseInput';
-import { Icon } from '@/ui/Icon';
 import { useInputStyles } from '@/ui/inputStyles';
-import { createStylesHook, useTheme } from '@/ui/ThemeProvider';
+import { useTheme, createStylesHook } from '@/ui/ThemeProvider';
 
+import { TrailingUnit, RowUnit } from './AmountUnit';
 import { type KeypadTarget, useKeypadTarget } from '../keypad/keypadTarget';
 import { useKeypadField } from '../keypad/useKeypadField';
-import type { BatchFormValues } from '../model/formValues';
+import { type BatchFormValues } from '../model/formValues';
 
-/** The widths of the parts of a field in a row, in dp at text scale 1. */
-const ROW_WIDTHS = { character: 13, unit: 54, unitButton: 70 };
+/** A field grows with its text, so no digit is hidden. Widths are in dp at text scale 1. */
+const FIELD_SIZES = {
+  large: { minCharacterCount: 4, characterWidth: 19, unitWidth: 80 },
+  row: { minCharacterCount: 4, characterWidth: 13, unitWidth: 54 },
+  rowWithUnitButton: { minCharacterCount: 6, characterWidth: 13, unitWidth: 70 },
+};
 
 interface AmountFieldProps extends KeypadTarget {
   isInvalid: boolean;
   isLarge?: boolean;
-  /** Makes the unit a button. */
   onChangeUnit?: () => void;
 }
 
@@ -35,29 +33,19 @@ export function AmountField({
   isLarge = false,
   onChangeUnit,
 }: AmountFieldProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatUnit } = useFormatters();
   const inputStyles = useInputStyles();
   const styles = useStyles();
   const { textScale } = useTheme();
   const { control } = useFormContext<BatchFormValues>();
   const { ref, value, onChange } = useController({ control, name }).field;
-  const { hasKeypad, isKeypadTarget, handleFocus } = useKeypadField({ name, label, unit });
+  const { hasKeypad, isKeypadTarget, isCaretAtEnd, handleFocus, handleSelectionChange } =
+    useKeypadField({ name, label, unit });
   const [isFocused, setIsFocused] = useState(false);
 
-  // A field in a row grows with its text, so no digit is hidden.
-  const characterCount = Math.max(value.length, onChangeUnit ? 6 : 4);
-  const rowWidth =
-    characterCount * ROW_WIDTHS.character + ROW_WIDTHS[onChangeUnit ? 'unitButton' : 'unit'];
-  const unitText = (
-    <AppText
-      variant={isLarge ? 'labelLarge' : 'labelSmall'}
-      color="textSecondary"
-      style={styles.unit}
-    >
-      {formatUnit(unit)}
-    </AppText>
-  );
+  const rowSize = onChangeUnit ? FIELD_SIZES.rowWithUnitButton : FIELD_SIZES.row;
+  const { minCharacterCount, characterWidth, unitWidth } = isLarge ? FIELD_SIZES.large : rowSize;
+  const width =
+    (Math.max(value.length, minCharacterCount) * characterWidth + unitWidth) * textScale;
 
   return (
     <View
@@ -65,7 +53,8 @@ export function AmountField({
         inputStyles.box,
         (isFocused || isKeypadTarget) && inputStyles.focusedBox,
         isInvalid && inputStyles.invalidBox,
-        isLarge ? styles.largeBox : { width: rowWidth * textScale, flexShrink: 1 },
+        isLarge && styles.largeBox,
+        { width, flexShrink: 1 },
       ]}
     >
       <BaseInput
@@ -78,10 +67,9 @@ export function AmountField({
         showSoftInputOnFocus={!hasKeypad}
         disableKeyboardShortcuts={hasKeypad}
         selectTextOnFocus
-        onChangeText={(text) => {
-          useKeypadTarget.setState({ isTextSelected: false });
-          onChange(text);
-        }}
+        onChangeText={onChange}
+        selection={isCaretAtEnd ? { start: value.length, end: value.length } : undefined}
+        onSelectionChange={({ nativeEvent }) => handleSelectionChange(nativeEvent.selection)}
         onFocus={() => {
           setIsFocused(true);
           handleFocus();
@@ -89,33 +77,16 @@ export function AmountField({
         onBlur={() => setIsFocused(false)}
         style={!isLarge && styles.rowInput}
       />
-      {onChangeUnit ? (
-        <AppPressable
-          label={t('batchForm.changeUnit', { label, unit: formatUnit(unit) })}
-          onPress={onChangeUnit}
-          style={styles.unitButton}
-        >
-          {unitText}
-          <Icon icon={ChevronDown} size={16} />
-        </AppPressable>
+      {isLarge ? (
+        <TrailingUnit text={value} unit={unit} />
       ) : (
-        unitText
+        <RowUnit label={label} unit={unit} onPress={onChangeUnit} />
       )}
     </View>
   );
 }
 
 const useStyles = createStylesHook(({ targetSize }) => ({
-  largeBox: { flex: 1, minWidth: 160, minHeight: targetSize + spacing.lg },
+  largeBox: { flexGrow: 1, minHeight: targetSize + spacing.lg },
   rowInput: { textAlign: 'right' },
-  unit: { flexShrink: 0 },
-  unitButton: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    alignSelf: 'stretch',
-    justifyContent: 'space-between',
-    minWidth: targetSize,
-    marginRight: -spacing.md,
-    paddingRight: spacing.sm,
-  },
 }));

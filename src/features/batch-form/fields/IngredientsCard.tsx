@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormOverlay } from '@/components/FormSheet';
 import { getLatestBatch } from '@/db/recentBatches';
 import { useIngredients } from '@/hooks/catalogQueries';
+import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useDecimalSeparator } from '@/hooks/useDecimalSeparator';
 import { createId } from '@/lib/ids';
@@ -18,7 +19,11 @@ import { Chip } from '@/ui/Chip';
 
 import { AddRowChips } from './AddRowChips';
 import { IngredientRow } from './IngredientRow';
-import { type BatchFormValues, copyIngredients } from '../model/formValues';
+import {
+  type BatchFormValues,
+  copyIngredients,
+  omitArchivedIngredients,
+} from '../model/formValues';
 import { IngredientPicker, type PickedIngredient } from '../pickers/IngredientPicker';
 
 export function IngredientsCard(): ReactNode {
@@ -39,9 +44,11 @@ export function IngredientsCard(): ReactNode {
       ),
     }),
   });
-  const { data: latestBatch } = useDatabaseQuery(['latestBatch', sweetId], (database) =>
-    getLatestBatch(database, sweetId)
+  const today = useCurrentDate();
+  const latestQuery = useDatabaseQuery(['latestBatch', sweetId, today], (database) =>
+    getLatestBatch(database, sweetId, today)
   );
+  const latestBatch = latestQuery.data && omitArchivedIngredients(latestQuery.data, ingredients);
   const latestRows = latestBatch?.ingredients ?? [];
 
   const suggestions = sortBy(

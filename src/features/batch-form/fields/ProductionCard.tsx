@@ -11,6 +11,7 @@ import { BATCH_UNITS, type BatchUnit } from '@/lib/units';
 import { spacing } from '@/theme';
 import { AppPressable } from '@/ui/AppPressable';
 import { AppText } from '@/ui/AppText';
+import { Badge } from '@/ui/Badge';
 import { Card } from '@/ui/Card';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { FieldError } from '@/ui/FieldError';
@@ -36,7 +37,8 @@ export function ProductionCard({ sweet, onChangeSweet }: ProductionCardProps): R
   const { formatUnit } = useFormatters();
   const { control, setValue, trigger } = useFormContext<BatchFormValues>();
   const { errors } = useFormState({ control, name: ['sweetId', 'producedAt'] });
-  const unit = useWatch({ control, name: 'unit' });
+  const [unit, template] = useWatch({ control, name: ['unit', 'template'] });
+  const isOnlyQuantityCopied = template?.rows.length === 0;
   const quantityError = useAmountError('quantity');
   const sweetName = sweet?.name ?? t('batchForm.chooseSweet');
 
@@ -69,7 +71,10 @@ export function ProductionCard({ sweet, onChangeSweet }: ProductionCardProps): R
       <FieldError message={errors.sweetId?.message ?? errors.producedAt?.message} />
 
       <Column gap="sm">
-        <FieldLabel>{t('batchForm.quantity')}</FieldLabel>
+        <Row gap="xs" justify="space-between" wrap>
+          <FieldLabel>{t('batchForm.quantity')}</FieldLabel>
+          {isOnlyQuantityCopied && <Badge tone="primary" label={t('batchForm.fromLastBatch')} />}
+        </Row>
         <Row gap="sm" wrap>
           <AmountField
             isLarge

@@ -4,6 +4,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { listRecentQuantities } from '@/db/recentBatches';
+import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useDecimalSeparator } from '@/hooks/useDecimalSeparator';
@@ -26,9 +27,10 @@ export function QuantityHint(): ReactNode {
   const separator = useDecimalSeparator();
   const { control } = useFormContext<BatchFormValues>();
   const [sweetId, unit, text] = useWatch({ control, name: ['sweetId', 'unit', 'quantity'] });
+  const today = useCurrentDate();
   const { data: recentQuantities = [] } = useDatabaseQuery(
-    ['recentQuantities', sweetId, unit],
-    (database) => listRecentQuantities(database, sweetId, unit)
+    ['recentQuantities', sweetId, unit, today],
+    (database) => listRecentQuantities(database, sweetId, unit, today)
   );
 
   const quantity = parseQuantity(useDebouncedValue(text, TYPING_PAUSE_MS), unit, separator).value;

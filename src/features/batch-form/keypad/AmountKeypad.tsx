@@ -15,13 +15,13 @@ export function AmountKeypad(): ReactNode {
 
   const handleKeyPress = useCallback(
     (key: string) => {
-      const { target, isTextSelected } = useKeypadTarget.getState();
+      const { target, isTextSelected, hasTyped } = useKeypadTarget.getState();
       if (target) {
-        const text = isTextSelected ? '' : getValues(target.name);
+        const text = isTextSelected && !hasTyped ? '' : getValues(target.name);
         setValue(target.name, key === BACKSPACE_KEY ? text.slice(0, -1) : text + key, {
           shouldValidate: true,
         });
-        useKeypadTarget.setState({ isTextSelected: false });
+        useKeypadTarget.setState({ hasTyped: true });
       }
     },
     [getValues, setValue]

@@ -16,12 +16,14 @@ interface KeypadState {
   activeFieldId: string | null;
   /** The current description of that field. */
   target: KeypadTarget | null;
-  /** The field's text is selected, so the next key replaces it. */
   isTextSelected: boolean;
+  /** A key was pressed since the focus. Only the first key replaces selected text. */
+  hasTyped: boolean;
 }
 
 export const useKeypadTarget = create<KeypadState>(() => ({
   activeFieldId: null,
   target: null,
   isTextSelected: false,
+  hasTyped: false,
 }));

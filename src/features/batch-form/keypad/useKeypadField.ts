@@ -10,7 +10,10 @@ interface KeypadField {
   /** The window has a docked keypad, so the system keyboard must stay closed. */
   hasKeypad: boolean;
   isKeypadTarget: boolean;
+  /** The keypad is appending to the text, so the caret must follow it. */
+  isCaretAtEnd: boolean;
   handleFocus: () => void;
+  handleSelectionChange: (selection: { start: number; end: number }) => void;
 }
 
 /** Makes an amount field the keypad's target from its focus until another amount gets the focus. */
@@ -18,6 +21,7 @@ export function useKeypadField({ name, label, unit }: KeypadTarget): KeypadField
   const { isTablet: hasKeypad } = useLayout();
   const fieldId = useId();
   const isActive = useKeypadTarget(({ activeFieldId }) => activeFieldId === fieldId);
+  const isCaretAtEnd = useKeypadTarget(({ hasTyped }) => isActive && hasTyped);
 
   useEffect(() => {
     if (!isActive) {
@@ -28,7 +32,7 @@ export function useKeypadField({ name, label, unit }: KeypadTarget): KeypadField
   }, [isActive, name, label, unit]);
 
   function handleFocus(): void {
-    useKeypadTarget.setState({ activeFieldId: fieldId, isTextSelected: true });
+    useKeypadTarget.setState({ activeFieldId: fieldId, isTextSelected: true, hasTyped: false });
     // Android leaves the keyboard of the previous text field open. On iOS this call would reset
     // the field's `showSoftInputOnFocus`.
     if (hasKeypad && Platform.OS === 'android') {
@@ -36,5 +40,17 @@ export function useKeypadField({ name, label, unit }: KeypadTarget): KeypadField
     }
   }
 
-  return { hasKeypad, isKeypadTarget: hasKeypad && isActive, handleFocus };
+  function handleSelectionChange({ start, end }: { start: number; end: number }): void {
+    if (isActive) {
+      useKeypadTarget.setState({ isTextSelected: end > start });
+    }
+  }
+
+  return {
+    hasKeypad,
+    isKeypadTarget: hasKeypad && isActive,
+    isCaretAtEnd,
+    handleFocus,
+    handleSelectionChange,
+  };
 }

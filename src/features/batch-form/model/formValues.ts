@@ -1,6 +1,6 @@
 import { createId } from '@/lib/ids';
 import { type DecimalSeparator, formatDecimalInput } from '@/lib/quantity';
-import type { Batch, BatchIngredient, LocalDateTime, Thousandths } from '@/lib/types';
+import type { Batch, BatchIngredient, Ingredient, LocalDateTime, Thousandths } from '@/lib/types';
 import type { BatchUnit, IngredientUnit } from '@/lib/units';
 
 // A form holds every number as the text that was typed. An empty id means that none is chosen.
@@ -91,6 +91,15 @@ export function createEditValues(batch: Batch, separator: DecimalSeparator): Bat
   };
 }
 
+/** Returns `batch` without the rows of archived `ingredients`, which a new batch must not use. */
+export function omitArchivedIngredients(batch: Batch, ingredients: Ingredient[]): Batch {
+  const archivedIds = ingredients.filter(({ archived }) => archived).map(({ id }) => id);
+  return {
+    ...batch,
+    ingredients: batch.ingredients.filter((row) => !archivedIds.includes(row.ingredientId)),
+  };
+}
+
 /** Copies the ingredient rows of `batch` under new row ids. */
 export function copyIngredients(
   batch: Batch,
@@ -101,8 +110,7 @@ export function copyIngredients(
 
   return {
     ingredients: rows.map((row) => toIngredientRow(row, separator)),
-    template:
-      rows.length > 0 ? { rows, unit: batch.unit, quantity, scaledQuantity: quantity } : null,
+    template: { rows, unit: batch.unit, quantity, scaledQuantity: quantity },
   };
 }
 

@@ -13,10 +13,11 @@ import {
   createEditValues,
   createEmptyValues,
   duplicateBatch,
+  omitArchivedIngredients,
 } from './formValues';
 
 export type BatchFormSource =
-  { kind: 'new'; date?: LocalDate } | { kind: 'edit' | 'duplicate' | 'draft'; batchId: string };
+  { kind: 'new'; date?: LocalDate } | { kind: 'edit' | 'duplicate'; batchId: string };
 
 export interface InitialBatchForm {
   values: BatchFormValues;
@@ -74,13 +75,15 @@ export async function loadBatchForm(
 
   const batch = await getBatch(database, source.batchId);
   if (source.kind === 'duplicate') {
-    return batch && { values: duplicateBatch(batch, separator), storedBatch: null };
+    const original = batch && omitArchivedIngredients(batch, await listIngredients(database));
+    return original && { values: duplicateBatch(original, separator), storedBatch: null };
   }
 
-  const { draft, draftStatus } =
-    source.kind === 'draft'
-      ? await resolveDraft<BatchFormValues>(database, source.batchId, batch)
-      : {};
+  const { draft, draftStatus } = await resolveDraft<BatchFormValues>(
+    database,
+    source.batchId,
+    batch
+  );
 
   const values = draft
     ? await restoreDraftValues(database, draft)

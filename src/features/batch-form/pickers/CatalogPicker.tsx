@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
@@ -14,6 +15,7 @@ import { cleanName, countCharacters } from '@/lib/text';
 import type { CatalogRecord } from '@/lib/types';
 import { spacing } from '@/theme';
 import { FieldError } from '@/ui/FieldError';
+import { Icon } from '@/ui/Icon';
 import { ListCardItem } from '@/ui/ListCardItem';
 import { ListRow } from '@/ui/ListRow';
 
@@ -84,7 +86,11 @@ export function CatalogPicker<Item extends CatalogRecord>({
             ListFooterComponentStyle={styles.footer}
             renderItem={({ item: record, index }) => (
               <ListCardItem index={index} itemCount={matches.length}>
-                <ListRow title={formatName(record)} onPress={() => onSelect(record)} />
+                <ListRow
+                  title={formatName(record)}
+                  trailing={<Icon icon={ChevronRight} size={18} />}
+                  onPress={() => onSelect(record)}
+                />
               </ListCardItem>
             )}
           />

@@ -56,6 +56,7 @@ export function IngredientPicker({
             onChange={setDefaultUnit}
           />
           <Button
+            variant="secondary"
             icon={Plus}
             label={t('batchForm.create', { name })}
             isBusy={createMutation.isPending}

@@ -35,6 +35,7 @@ export function ReasonPicker({ onSelect }: { onSelect: (reason: NamedRecord) => 
       onSelect={selectReason}
       renderCreateControls={(name) => (
         <Button
+          variant="secondary"
           icon={Plus}
           label={t('batchForm.create', { name })}
           isBusy={createMutation.isPending}

@@ -92,6 +92,21 @@ it('empties a field whose record no longer exists', async () => {
   expect(screen.getByRole('button', { name: 'Choose an ingredient' })).toBeOnTheScreen();
 });
 
+it('restores an edit draft when the batch is edited again', async () => {
+  const { services } = await renderApp({
+    seed: insertFullBatch,
+    route: ({ id }) => `/batch/${id}/edit`,
+  });
+  await fillField('Quantity produced', '250');
+  await advanceTime(AUTOSAVE_TIMEOUT_MS);
+  await restartApp(services);
+
+  await pressButton(/^Kaju Katli, 2:40 pm/);
+  await pressButton('Edit');
+
+  expect(getQuantityField()).toHaveDisplayValue('250');
+});
+
 it('discards an edit draft that is older than its batch, with a message', async () => {
   const { services, connection } = await renderApp({
     seed: insertFullBatch,

@@ -38,6 +38,24 @@ it('marks the ingredients that Batch detail copies', async () => {
   expect(screen.getByText('From last batch')).toBeOnTheScreen();
 });
 
+it('marks the copied quantity of a batch without ingredients', async () => {
+  await renderApp({ seed: (database) => insertFullBatch(database, { ingredients: [] }) });
+
+  await pressButton('Make again: Kaju Katli, 200 pcs');
+
+  expect(screen.getByText('From last batch')).toBeOnTheScreen();
+});
+
+it('does not copy an archived ingredient', async () => {
+  const { connection } = await renderApp({ seed: insertFullBatch });
+  await connection.run(`UPDATE ingredient SET archived = 1 WHERE name = 'Ghee'`);
+
+  await pressButton('Make again: Kaju Katli, 200 pcs');
+
+  expect(screen.getByLabelText('Sugar amount')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Ghee amount')).not.toBeOnTheScreen();
+});
+
 it('keeps the copied amounts when the quantity changes', async () => {
   await openDuplicateForm();
 

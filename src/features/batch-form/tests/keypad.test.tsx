@@ -43,6 +43,17 @@ describe.each(['landscapeTablet', 'portraitTablet'] as const)('%s', (sizeName) =
     expect(screen.getByLabelText('Sugar amount')).toHaveDisplayValue('25');
   });
 
+  it('appends after a tap has removed the selection', async () => {
+    fireEvent(getQuantityField(), 'focus');
+    fireEvent(getQuantityField(), 'selectionChange', {
+      nativeEvent: { selection: { start: 3, end: 3 } },
+    });
+
+    await pressButton('5');
+
+    expect(getQuantityField()).toHaveDisplayValue('2005');
+  });
+
   it('keeps the system keyboard closed', () => {
     expect(getQuantityField()).toHaveProp('showSoftInputOnFocus', false);
   });

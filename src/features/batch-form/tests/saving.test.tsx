@@ -174,6 +174,19 @@ describe('edit', () => {
     ]);
   });
 
+  it('keeps updatedAt when nothing was changed', async () => {
+    const { connection } = await renderApp({
+      seed: insertFullBatch,
+      route: ({ id }) => `/batch/${id}/edit`,
+    });
+
+    await pressButton('Save');
+
+    expect(await listStoredBatches(connection)).toMatchObject([
+      { updatedAt: '2027-01-08T09:10:00.000Z' },
+    ]);
+  });
+
   it('does not check an untouched time again', async () => {
     const producedAt = '2027-03-01T09:00:00-05:00';
     const { connection } = await renderApp({

@@ -11,7 +11,7 @@ import type { RankedSweetTotals } from '../model/sweetRankings';
 
 function TopSweetRow({ totals }: { totals: RankedSweetTotals }): ReactNode {
   const { t } = useTranslation();
-  const { formatAmount, formatQuantity } = useFormatters();
+  const { formatQuantity, formatUnit } = useFormatters();
   const { accessibilityLabel } = useWasteStatus(totals);
 
   return (
@@ -20,7 +20,8 @@ function TopSweetRow({ totals }: { totals: RankedSweetTotals }): ReactNode {
       unit={totals.unit}
       subtitle={t('insights.wasteOfProduced', {
         waste: formatQuantity(totals.totalWaste),
-        produced: formatAmount(totals.produced, totals.unit),
+        produced: formatQuantity(totals.produced),
+        unit: formatUnit(totals.unit),
       })}
       figureLabel={accessibilityLabel}
     >

@@ -21,9 +21,16 @@ export function WasteSources({ sweetName, reasonName }: WasteSourcesProps): Reac
   ] as const;
 
   return (
-    <Row gap="md" align="flex-start" style={styles.sources}>
+    <Row gap="md" align="flex-start" wrap style={styles.sources}>
       {sources.map(({ label, name, align }) => (
-        <Column key={label} accessible role="group" aria-label={`${label}: ${name}`} flex={1}>
+        <Column
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${name}`}
+          flex={1}
+          style={styles.source}
+        >
           <AppText variant="overline" color="onPrimary" align={align}>
             {label}
           </AppText>
@@ -36,7 +43,8 @@ export function WasteSources({ sweetName, reasonName }: WasteSourcesProps): Reac
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, textScale }) => ({
+  source: { minWidth: 100 * textScale },
   sources: {
     paddingTop: spacing.md,
     borderTopWidth: borderWidths.thin,

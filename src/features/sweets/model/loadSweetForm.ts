@@ -6,8 +6,7 @@ import type { Sweet } from '@/lib/types';
 
 import { createEditValues, createNewValues, type SweetFormValues } from './formValues';
 
-export type SweetFormSource =
-  { kind: 'new'; name: string } | { kind: 'edit' | 'draft'; sweetId: string };
+export type SweetFormSource = { kind: 'new'; name: string } | { kind: 'edit'; sweetId: string };
 
 export interface InitialSweetForm {
   values: SweetFormValues;
@@ -27,10 +26,11 @@ export async function loadSweetForm(
   }
 
   const sweet = await getSweet(database, source.sweetId);
-  const { draft, draftStatus } =
-    source.kind === 'draft'
-      ? await resolveDraft<SweetFormValues>(database, source.sweetId, sweet)
-      : {};
+  const { draft, draftStatus } = await resolveDraft<SweetFormValues>(
+    database,
+    source.sweetId,
+    sweet
+  );
 
   const values = draft
     ? { ...draft.values, isPhotoPending: false }

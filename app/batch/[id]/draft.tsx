@@ -1,9 +1,0 @@
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
-
-import { BatchFormScreen } from '@/features/batch-form/BatchFormScreen';
-
-export default function DraftBatchRoute(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <BatchFormScreen source={{ kind: 'draft', batchId: id }} />;
-}

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import { logKajuKatliBatch } from './batchActions';
 import { fillField, pressButton, selectOption, test } from './fixtures';
 
 const EXPECTED_TOTALS = 'pcs: produced 200, waste 16, net yield 184, 8.0% waste';
@@ -11,16 +12,7 @@ async function logFirstBatch(page: Page) {
   await selectOption(page, 'pcs');
   await pressButton(page, 'Save');
 
-  await pressButton(page, 'Log batch');
-  await pressButton(page, 'Kaju Katli');
-  await fillField(page, 'Quantity produced', '200');
-  await pressButton(page, 'Add Breakage');
-  await fillField(page, 'Breakage waste', '10');
-  await pressButton(page, 'Add Trimmings');
-  await fillField(page, 'Trimmings waste', '6');
-  await pressButton(page, 'Add Ghee');
-  await fillField(page, 'Ghee amount', '1.5');
-  await pressButton(page, 'Save');
+  await logKajuKatliBatch(page);
   await page.getByText('Batch saved').waitFor();
 }
 

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import { logKajuKatliBatch } from './batchActions';
 import { choosePhoto } from './choosePhoto';
 import { fillField, openApp, pressButton, selectOption, test } from './fixtures';
 
@@ -43,16 +44,7 @@ test('offline, a batch saves and shows 200, 16, 184 and 8.0%', async ({ page }) 
   await addKajuKatli(page, SAMPLE_PHOTO_PATH);
 
   await page.getByRole('tab', { name: 'Today' }).click();
-  await pressButton(page, 'Log batch');
-  await pressButton(page, 'Kaju Katli');
-  await fillField(page, 'Quantity produced', '200');
-  await pressButton(page, 'Add Breakage');
-  await fillField(page, 'Breakage waste', '10');
-  await pressButton(page, 'Add Trimmings');
-  await fillField(page, 'Trimmings waste', '6');
-  await pressButton(page, 'Add Ghee');
-  await fillField(page, 'Ghee amount', '1.5');
-  await pressButton(page, 'Save');
+  await logKajuKatliBatch(page);
 
   await expect(
     page.getByLabel('pcs: produced 200, waste 16, net yield 184, 8.0% waste')

@@ -11,7 +11,9 @@ import type { BatchIngredient, WasteEntry } from '@/lib/types';
 export const NOW = new Date('2027-01-08T15:00:00+05:30');
 
 export const [TRIMMINGS, OVERCOOKING, BREAKAGE] = SEED_REASONS;
-export const [GHEE, MAWA, BESAN, SUGAR, MILK, SPICES] = SEED_INGREDIENTS;
+export const [GHEE, MAWA, , SUGAR] = SEED_INGREDIENTS;
+const BESAN = SEED_INGREDIENTS[2];
+const SPICES = SEED_INGREDIENTS[5];
 
 export function buildWasteEntry(overrides: Partial<WasteEntry> = {}): WasteEntry {
   return { id: createId(), reasonId: BREAKAGE.id, quantity: 10_000, note: '', ...overrides };

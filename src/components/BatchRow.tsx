@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import isEqual from 'lodash/isEqual';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,6 +27,7 @@ interface BatchRowProps {
   hasWasteButton: boolean;
 }
 
+/** Its props are compared by value, because each query returns new objects for unchanged rows. */
 export const BatchRow = memo(function BatchRow({
   batch,
   title = batch.sweetName,
@@ -81,7 +83,7 @@ export const BatchRow = memo(function BatchRow({
       )}
     </Row>
   );
-});
+}, isEqual);
 
 const styles = StyleSheet.create({
   summary: {

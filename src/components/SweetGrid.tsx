@@ -11,7 +11,7 @@ import { SweetTile } from './SweetTile';
 
 const CELL_PADDING = spacing.md / 2;
 const GRID_PADDING = spacing.xl - CELL_PADDING;
-const INITIAL_ROW_COUNT = 6;
+const INITIAL_ROW_COUNT = 4;
 const RENDERED_VIEWPORT_COUNT = 5;
 
 interface SweetGridProps {

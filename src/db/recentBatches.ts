@@ -14,7 +14,7 @@ const RECENT_QUANTITY_COUNT = 10;
 
 /**
  * Lists the latest batch of each frequent sweet. Batches dated or logged today do not count
- * towards the ranking, so the order is constant all day; their sweets are appended if missing.
+ * towards the ranking, so the order is constant all day; a sweet that has no others is appended.
  */
 export function listFrequentSweets(reader: SqlReader, today: LocalDate): Promise<BatchSummary[]> {
   const { startDate } = createRangeEndingOn(today, FREQUENCY_DAY_COUNT);
@@ -24,7 +24,7 @@ export function listFrequentSweets(reader: SqlReader, today: LocalDate): Promise
     `WITH usage AS MATERIALIZED (
        SELECT sweet_id AS id,
          count(*) FILTER (WHERE produced_date < ?2 AND created_at < ?3) AS earlier_count,
-         min(created_at) FILTER (WHERE produced_date = ?2 OR created_at >= ?3) AS first_today_at
+         min(created_at) AS first_created_at
        FROM batch INDEXED BY batch_by_date
        WHERE produced_date BETWEEN ?1 AND ?2
        GROUP BY sweet_id
@@ -36,7 +36,7 @@ export function listFrequentSweets(reader: SqlReader, today: LocalDate): Promise
        WHERE earlier_count > 0 AND NOT archived
      ),
      frequent AS MATERIALIZED (
-       SELECT position, first_today_at,
+       SELECT position, first_created_at,
          (
            SELECT batch.id
            FROM batch
@@ -46,12 +46,12 @@ export function listFrequentSweets(reader: SqlReader, today: LocalDate): Promise
          ) AS latest_batch_id
        FROM usage
        LEFT JOIN ranking ON ranking.id = usage.id AND position <= ${FREQUENT_SWEET_COUNT}
-       WHERE position IS NOT NULL OR first_today_at IS NOT NULL
+       WHERE position IS NOT NULL OR earlier_count = 0
      )
      ${SELECT_BATCH_SUMMARIES}
      JOIN frequent ON latest_batch_id = batch.id
      WHERE NOT sweet.archived
-     ORDER BY position NULLS LAST, first_today_at`,
+     ORDER BY position NULLS LAST, first_created_at`,
     [startDate, today, startOfToday]
   );
 }

@@ -4,10 +4,13 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { createContext, use } from 'react';
 
 import type { Database } from '@/db/database';
 
 import { useDatabase } from './useDatabase';
+
+export const AreQueriesEnabledContext = createContext(true);
 
 interface DatabaseQueryOptions {
   /** Keeps the result of the previous `queryKey` while a new one loads. */
@@ -23,10 +26,12 @@ export function useDatabaseQuery<Data>(
   { keepsPreviousData = false, isReadOnce = false }: DatabaseQueryOptions = {}
 ): UseQueryResult<Data> {
   const database = useDatabase();
+  const enabled = use(AreQueriesEnabledContext);
 
   return useQuery({
     queryKey,
     queryFn: () => read(database),
+    enabled,
     staleTime: isReadOnce ? 'static' : Infinity,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });

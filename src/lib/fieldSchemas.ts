@@ -6,7 +6,7 @@ import { findByName, type NamedRecord } from './names';
 import type { DecimalError, DecimalResult } from './quantity';
 import { cleanName, cleanText, countCharacters } from './text';
 
-function formatDecimalError(t: TFunction, error: DecimalError): string {
+export function formatDecimalError(t: TFunction, error: DecimalError): string {
   switch (error.code) {
     case 'ambiguous':
       return t('common.numberErrors.ambiguous', error);

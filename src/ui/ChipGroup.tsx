@@ -6,7 +6,7 @@ import { spacing } from '@/theme';
 import { Chip } from './Chip';
 import { Row } from './Flex';
 
-interface ChipGroupProps<Value> {
+export interface ChipGroupProps<Value> {
   label: string;
   options: readonly Value[];
   value: Value;

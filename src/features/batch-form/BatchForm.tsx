@@ -47,7 +47,7 @@ export function BatchForm({ initialForm }: { initialForm: InitialBatchForm }): R
       form.setValue('sweetId', id);
       form.setValue('unit', defaultUnit);
       form.setValue('template', null);
-      void form.trigger();
+      form.clearErrors('sweetId');
     }
     setIsPickingSweet(false);
   }

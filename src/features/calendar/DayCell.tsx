@@ -1,7 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 import compact from 'lodash/compact';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -17,7 +17,6 @@ import { createStylesHook, useTheme } from '@/ui/ThemeProvider';
 import { useLayout } from '@/ui/useLayout';
 
 import type { CalendarDay } from './loadCalendarMonth';
-import type { DateSelection } from './useSelectedDate';
 
 /** A cell's share of the window height. With one pane, the grid leaves room for the day's totals. */
 const HEIGHT_RATIOS = { onePane: 0.056, twoPanes: 0.1 };
@@ -30,11 +29,19 @@ interface DayCellProps {
   date: LocalDate;
   /** `undefined` for a day without batches. */
   day: CalendarDay | undefined;
-  selection: DateSelection;
+  today: LocalDate;
+  isSelected: boolean;
+  onSelect: (date: LocalDate) => void;
 }
 
 /** A day's number and batch count, with a warning sign if any unit is above the target. */
-export function DayCell({ date, day, selection }: DayCellProps): ReactNode {
+export const DayCell = memo(function DayCell({
+  date,
+  day,
+  today,
+  isSelected,
+  onSelect,
+}: DayCellProps): ReactNode {
   const { t } = useTranslation();
   const { formatCount, formatDate } = useFormatters();
   const { hasTwoPanes, isTablet } = useLayout();
@@ -43,8 +50,7 @@ export function DayCell({ date, day, selection }: DayCellProps): ReactNode {
   const styles = useStyles();
   const wasteTarget = useWasteTarget();
 
-  const isToday = date === selection.today;
-  const isSelected = date === selection.selectedDate;
+  const isToday = date === today;
   const exceedsTarget = day?.unitTotals.some(({ wastePermille }) =>
     isAboveTarget(wastePermille, wasteTarget)
   );
@@ -66,8 +72,8 @@ export function DayCell({ date, day, selection }: DayCellProps): ReactNode {
       label={label}
       haptic="selection"
       hasShadow={isSelected}
-      disabled={date > selection.today}
-      onPress={() => selection.selectDate(date)}
+      disabled={date > today}
+      onPress={() => onSelect(date)}
       style={[
         styles.cell,
         { minHeight: Math.max(targetSize, Math.round(windowHeight * heightRatio)) },
@@ -104,7 +110,7 @@ export function DayCell({ date, day, selection }: DayCellProps): ReactNode {
       </Row>
     </AppPressable>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors, textScale }) => ({
   cell: {

@@ -42,7 +42,13 @@ export function MonthGrid({ selection, days }: MonthGridProps): ReactNode {
           {week.map((date) => (
             <Column key={date} flex={1}>
               {date >= startDate && date <= endDate && (
-                <DayCell date={date} day={days[date]} selection={selection} />
+                <DayCell
+                  date={date}
+                  day={days[date]}
+                  today={selection.today}
+                  isSelected={date === selection.selectedDate}
+                  onSelect={selection.selectDate}
+                />
               )}
             </Column>
           ))}

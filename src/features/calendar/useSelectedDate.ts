@@ -1,5 +1,5 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { isLocalDate } from '@/lib/dates';
@@ -46,10 +46,13 @@ export function useSelectedDate(onExternalChange: () => void): DateSelection {
     }
   }, [selectedDate]);
 
-  function selectDate(date: LocalDate): void {
-    expectedDateRef.current = resolveDate(date, today);
-    navigation.setParams({ date: expectedDateRef.current });
-  }
+  const selectDate = useCallback(
+    (date: LocalDate) => {
+      expectedDateRef.current = resolveDate(date, today);
+      navigation.setParams({ date: expectedDateRef.current });
+    },
+    [navigation, today]
+  );
 
   return { today, selectedDate, selectDate };
 }

@@ -1,10 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { SweetTile } from '@/components/SweetTile';
-import { useFormatters } from '@/hooks/useFormatters';
 import type { BatchSummary } from '@/lib/types';
 import { spacing } from '@/theme';
 import { Column, Row } from '@/ui/Flex';
@@ -12,6 +9,8 @@ import { SectionHeading } from '@/ui/SectionHeading';
 import { useTheme } from '@/ui/ThemeProvider';
 import { useLayout } from '@/ui/useLayout';
 import { useMeasuredWidth } from '@/ui/useMeasuredWidth';
+
+import { FrequentSweetTile } from './FrequentSweetTile';
 
 const MIN_TILE_WIDTH = 116;
 /** A narrower tile would break a word of its name. */
@@ -21,7 +20,6 @@ const ESTIMATED_GRID_WIDTH = 480;
 /** The "Make again" tiles: a grid beside the batch list, or one scrolling row above it. */
 export function FrequentSweets({ latestBatches }: { latestBatches: BatchSummary[] }): ReactNode {
   const { t } = useTranslation();
-  const { formatAmount } = useFormatters();
   const { hasTwoPanes: isGrid } = useLayout();
   const { width, onLayout } = useMeasuredWidth(ESTIMATED_GRID_WIDTH);
   const { textScale } = useTheme();
@@ -33,22 +31,11 @@ export function FrequentSweets({ latestBatches }: { latestBatches: BatchSummary[
   const cellWidth = Math.floor((width + spacing.md) / (columnCount + partialColumn));
   const tileWidth = Math.max(cellWidth - spacing.md, MIN_NAME_WIDTH * textScale);
 
-  const tiles = latestBatches.map(
-    ({ id, sweetId, sweetName, photoUri, quantityProduced, unit }) => {
-      const amount = formatAmount(quantityProduced, unit);
-      return (
-        <View key={sweetId} style={{ width: tileWidth }}>
-          <SweetTile
-            name={sweetName}
-            photoUri={photoUri}
-            subtitle={amount}
-            accessibilityLabel={t('dashboard.makeAgainLabel', { name: sweetName, amount })}
-            onPress={() => router.navigate(`/batch/${id}/duplicate`)}
-          />
-        </View>
-      );
-    }
-  );
+  const tiles = latestBatches.map((batch) => (
+    <View key={batch.sweetId} style={{ width: tileWidth }}>
+      <FrequentSweetTile latestBatch={batch} />
+    </View>
+  ));
 
   return (
     <Column gap="md" onLayout={onLayout}>

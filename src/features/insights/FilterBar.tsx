@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { UnitChips } from '@/components/UnitChips';
 import { useFormatters } from '@/hooks/useFormatters';
 import { type InsightsFilters, PERIOD_DAY_COUNTS } from '@/state/insightsFilters';
 import { maxTextScales, spacing } from '@/theme';
@@ -42,12 +43,11 @@ export function FilterBar({ filters, period, isCondensed, onChange }: FilterBarP
     />
   );
   const unitChips = selectedUnit && hasUnitChoice && (
-    <ChipGroup
+    <UnitChips
       fill={isCondensed}
       label={t('common.unit')}
       options={period.units.map(({ unit }) => unit)}
       value={selectedUnit}
-      formatOption={formatUnit}
       onChange={(unit) => {
         setIsUnitListOpen(false);
         onChange({ ...filters, unit });

@@ -9,6 +9,8 @@ import { useTranslation } from 'react-i18next';
 import { TabBar } from '@/ui/TabBar';
 import { useLayout } from '@/ui/useLayout';
 
+import { TabScene } from './TabScene';
+
 const TABS = [
   { routeName: 'index', labelKey: 'common.tabs.today', icon: CookingPot },
   { routeName: 'calendar', labelKey: 'common.tabs.calendar', icon: CalendarDays },
@@ -23,6 +25,7 @@ export function TabsLayout(): ReactNode {
   return (
     <Tabs
       screenOptions={{ headerShown: false, tabBarPosition: hasTwoPanes ? 'left' : 'bottom' }}
+      screenLayout={({ route, children }) => <TabScene routeKey={route.key}>{children}</TabScene>}
       tabBar={({ state, navigation }) => (
         <TabBar
           selectedIndex={state.index}

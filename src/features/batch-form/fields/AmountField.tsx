@@ -8,7 +8,7 @@ import { useInputStyles } from '@/ui/inputStyles';
 import { useTheme, createStylesHook } from '@/ui/ThemeProvider';
 
 import { TrailingUnit, RowUnit } from './AmountUnit';
-import { type KeypadTarget, useKeypadTarget } from '../keypad/keypadTarget';
+import { type KeypadTarget } from '../keypad/keypadTarget';
 import { useKeypadField } from '../keypad/useKeypadField';
 import { type BatchFormValues } from '../model/formValues';
 
@@ -36,8 +36,8 @@ export function AmountField({
   const inputStyles = useInputStyles();
   const styles = useStyles();
   const { textScale } = useTheme();
-  const { control } = useFormContext<BatchFormValues>();
-  const { ref, value, onChange } = useController({ control, name }).field;
+  const { control, setValue } = useFormContext<BatchFormValues>();
+  const { ref, value } = useController({ control, name }).field;
   const { hasKeypad, isKeypadTarget, isCaretAtEnd, handleFocus, handleSelectionChange } =
     useKeypadField({ name, label, unit });
   const [isFocused, setIsFocused] = useState(false);
@@ -67,7 +67,7 @@ export function AmountField({
         showSoftInputOnFocus={!hasKeypad}
         disableKeyboardShortcuts={hasKeypad}
         selectTextOnFocus
-        onChangeText={onChange}
+        onChangeText={(text) => setValue(name, text)}
         selection={isCaretAtEnd ? { start: value.length, end: value.length } : undefined}
         onSelectionChange={({ nativeEvent }) => handleSelectionChange(nativeEvent.selection)}
         onFocus={() => {

@@ -39,7 +39,7 @@ export function AmountRow({
 }: AmountRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const error = useAmountError(amount.name);
+  const error = useAmountError(amount.name, amount.unit);
 
   return (
     <Column gap="xs">

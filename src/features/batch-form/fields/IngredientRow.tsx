@@ -26,7 +26,7 @@ export const IngredientRow = memo(function IngredientRow({
   const { t } = useTranslation();
   const { formatNameById } = useFormatters();
   const { showOverlay } = useFormOverlay();
-  const { control, getValues, setValue, trigger } = useFormContext<BatchFormValues>();
+  const { control, getValues, setValue } = useFormContext<BatchFormValues>();
   const rowPath = `ingredients.${index}` as const;
   const [ingredientId, unit] = useWatch({
     control,
@@ -36,7 +36,6 @@ export const IngredientRow = memo(function IngredientRow({
 
   function changeUnit(newUnit: IngredientUnit): void {
     setValue(`${rowPath}.unit`, newUnit);
-    void trigger(`${rowPath}.amount`);
   }
 
   function changeIngredient({ id, defaultUnit }: PickedIngredient): void {

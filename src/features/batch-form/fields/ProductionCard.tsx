@@ -5,15 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SweetPhoto } from '@/components/SweetPhoto';
-import { useFormatters } from '@/hooks/useFormatters';
+import { UnitChips } from '@/components/UnitChips';
 import type { Sweet } from '@/lib/types';
-import { BATCH_UNITS, type BatchUnit } from '@/lib/units';
+import { BATCH_UNITS } from '@/lib/units';
 import { spacing } from '@/theme';
 import { AppPressable } from '@/ui/AppPressable';
 import { AppText } from '@/ui/AppText';
 import { Badge } from '@/ui/Badge';
 import { Card } from '@/ui/Card';
-import { ChipGroup } from '@/ui/ChipGroup';
 import { FieldError } from '@/ui/FieldError';
 import { FieldLabel } from '@/ui/FieldLabel';
 import { Column, Row } from '@/ui/Flex';
@@ -34,18 +33,12 @@ interface ProductionCardProps {
 /** The sweet, time, quantity and unit of the batch. */
 export function ProductionCard({ sweet, onChangeSweet }: ProductionCardProps): ReactNode {
   const { t } = useTranslation();
-  const { formatUnit } = useFormatters();
-  const { control, setValue, trigger } = useFormContext<BatchFormValues>();
+  const { control, setValue } = useFormContext<BatchFormValues>();
   const { errors } = useFormState({ control, name: ['sweetId', 'producedAt'] });
   const [unit, template] = useWatch({ control, name: ['unit', 'template'] });
   const isOnlyQuantityCopied = template?.rows.length === 0;
-  const quantityError = useAmountError('quantity');
+  const quantityError = useAmountError('quantity', unit);
   const sweetName = sweet?.name ?? t('batchForm.chooseSweet');
-
-  function changeUnit(newUnit: BatchUnit): void {
-    setValue('unit', newUnit);
-    void trigger();
-  }
 
   return (
     <Card>
@@ -89,13 +82,12 @@ export function ProductionCard({ sweet, onChangeSweet }: ProductionCardProps): R
         <QuantityHint />
       </Column>
 
-      <ChipGroup
+      <UnitChips
         fill
         label={t('common.unit')}
         options={BATCH_UNITS}
         value={unit}
-        formatOption={formatUnit}
-        onChange={changeUnit}
+        onChange={(newUnit) => setValue('unit', newUnit)}
       />
     </Card>
   );

@@ -18,9 +18,7 @@ export function AmountKeypad(): ReactNode {
       const { target, isTextSelected, hasTyped } = useKeypadTarget.getState();
       if (target) {
         const text = isTextSelected && !hasTyped ? '' : getValues(target.name);
-        setValue(target.name, key === BACKSPACE_KEY ? text.slice(0, -1) : text + key, {
-          shouldValidate: true,
-        });
+        setValue(target.name, key === BACKSPACE_KEY ? text.slice(0, -1) : text + key);
         useKeypadTarget.setState({ hasTyped: true });
       }
     },

@@ -5,14 +5,14 @@ import type { BatchUnit, IngredientUnit } from '@/lib/units';
 
 // A form holds every number as the text that was typed. An empty id means that none is chosen.
 
-export interface WasteRowValues {
+interface WasteRowValues {
   rowId: string;
   reasonId: string;
   quantity: string;
   note: string;
 }
 
-export interface IngredientRowValues {
+interface IngredientRowValues {
   rowId: string;
   ingredientId: string;
   amount: string;

@@ -3,16 +3,15 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormOverlay } from '@/components/FormSheet';
+import { UnitChips } from '@/components/UnitChips';
 import { saveIngredient } from '@/db/ingredients';
 import { useIngredients } from '@/hooks/catalogQueries';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
-import { useFormatters } from '@/hooks/useFormatters';
 import { createId } from '@/lib/ids';
 import type { Ingredient } from '@/lib/types';
 import { INGREDIENT_UNITS, type IngredientUnit } from '@/lib/units';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
-import { ChipGroup } from '@/ui/ChipGroup';
 
 import { CatalogPicker } from './CatalogPicker';
 
@@ -24,7 +23,6 @@ export function IngredientPicker({
   onSelect: (ingredient: PickedIngredient) => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatUnit } = useFormatters();
   const { closeOverlay } = useFormOverlay();
   const ingredientsQuery = useIngredients();
   const [defaultUnit, setDefaultUnit] = useState<IngredientUnit>('kg');
@@ -47,12 +45,11 @@ export function IngredientPicker({
       onSelect={selectIngredient}
       renderCreateControls={(name) => (
         <Card title={t('batchForm.newIngredient')}>
-          <ChipGroup
+          <UnitChips
             fill
             label={t('common.defaultUnit')}
             options={INGREDIENT_UNITS}
             value={defaultUnit}
-            formatOption={formatUnit}
             onChange={setDefaultUnit}
           />
           <Button

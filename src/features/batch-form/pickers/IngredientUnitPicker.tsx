@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormOverlay } from '@/components/FormSheet';
-import { useFormatters } from '@/hooks/useFormatters';
+import { UnitChips } from '@/components/UnitChips';
 import { INGREDIENT_UNITS, type IngredientUnit } from '@/lib/units';
-import { ChipGroup } from '@/ui/ChipGroup';
 import { Sheet } from '@/ui/sheet/Sheet';
 import { SheetScrollView } from '@/ui/sheet/SheetScrollView';
 
@@ -20,7 +19,6 @@ export function IngredientUnitPicker({
   onSelect,
 }: IngredientUnitPickerProps): ReactNode {
   const { t } = useTranslation();
-  const { formatUnit } = useFormatters();
   const { closeOverlay } = useFormOverlay();
 
   function selectUnit(selectedUnit: IngredientUnit): void {
@@ -31,12 +29,11 @@ export function IngredientUnitPicker({
   return (
     <Sheet width="small" title={t('common.unit')} status={name} onClose={closeOverlay}>
       <SheetScrollView>
-        <ChipGroup
+        <UnitChips
           fill
           label={t('common.unit')}
           options={INGREDIENT_UNITS}
           value={unit}
-          formatOption={formatUnit}
           onChange={selectUnit}
         />
       </SheetScrollView>

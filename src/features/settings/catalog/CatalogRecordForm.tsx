@@ -7,6 +7,7 @@ import { object, string } from 'yup';
 import { ArchivedNameNotice } from '@/components/ArchivedNameNotice';
 import { FormSheet } from '@/components/FormSheet';
 import { FormTextField } from '@/components/FormTextField';
+import { UnitChips } from '@/components/UnitChips';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createNameSchema } from '@/lib/fieldSchemas';
@@ -16,7 +17,6 @@ import type { Ingredient } from '@/lib/types';
 import { INGREDIENT_UNITS } from '@/lib/units';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
-import { ChipGroup } from '@/ui/ChipGroup';
 import { SheetScrollView } from '@/ui/sheet/SheetScrollView';
 import { showToast } from '@/ui/toast';
 
@@ -41,7 +41,7 @@ export function CatalogRecordForm({
   onClose,
 }: CatalogRecordFormProps): ReactNode {
   const { t } = useTranslation();
-  const { formatName, formatUnit } = useFormatters();
+  const { formatName } = useFormatters();
   const { table, hasDefaultUnit, saveRecord } = CATALOG_KINDS[kind];
   const record = records.find(({ id }) => id === recordId);
   const otherRecords = records.filter(({ id }) => id !== recordId);
@@ -113,12 +113,11 @@ export function CatalogRecordForm({
           )}
           {hasDefaultUnit && (
             <SettingsSection title={t('common.defaultUnit')}>
-              <ChipGroup
+              <UnitChips
                 fill
                 label={t('common.defaultUnit')}
                 options={INGREDIENT_UNITS}
                 value={selectedUnit}
-                formatOption={formatUnit}
                 onChange={(unit) => setValue('defaultUnit', unit, { shouldDirty: true })}
               />
             </SettingsSection>

@@ -4,11 +4,10 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/FormTextField';
-import { useFormatters } from '@/hooks/useFormatters';
+import { UnitChips } from '@/components/UnitChips';
 import { BATCH_UNITS, type BatchUnit } from '@/lib/units';
 import { useCurrency } from '@/state/preferences';
 import { AppText } from '@/ui/AppText';
-import { ChipGroup } from '@/ui/ChipGroup';
 import { FieldLabel } from '@/ui/FieldLabel';
 import { Column } from '@/ui/Flex';
 import { Notice } from '@/ui/Notice';
@@ -19,7 +18,6 @@ import { changeDefaultUnit, type SweetFormValues } from '../model/formValues';
 /** The default unit and the value of one such unit. */
 export function UnitFields(): ReactNode {
   const { t } = useTranslation();
-  const { formatUnit } = useFormatters();
   const currency = useCurrency();
   const { control, getValues, setValue } = useFormContext<SweetFormValues>();
   const [defaultUnit, unitValue, otherUnitValues] = useWatch({
@@ -44,12 +42,11 @@ export function UnitFields(): ReactNode {
     <>
       <Column gap="sm">
         <FieldLabel>{t('common.defaultUnit')}</FieldLabel>
-        <ChipGroup
+        <UnitChips
           fill
           label={t('common.defaultUnit')}
           options={BATCH_UNITS}
           value={defaultUnit}
-          formatOption={formatUnit}
           onChange={selectUnit}
         />
       </Column>

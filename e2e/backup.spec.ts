@@ -18,9 +18,8 @@ async function downloadBackup(page: Page) {
   return { fileName: download.suggestedFilename(), path, records };
 }
 
-async function confirmImport(page: Page, modeLabel: string) {
-  await selectMode(page, modeLabel);
-  await pressButton(page, modeLabel);
+async function confirmImport(page: Page, buttonLabel: string) {
+  await pressButton(page, buttonLabel);
   await page.getByText(/^Import (complete|undone)$/).waitFor();
   await pressButton(page, 'Done');
 }
@@ -38,6 +37,7 @@ test('restores every record and photo from a downloaded file', async ({ page }) 
 
   await openApp(page, '/', { dataset: 'empty' });
   await pickFile(page, 'Restore a backup', original.path);
+  await selectMode(page, 'Replace all data');
   await confirmImport(page, 'Replace all data');
 
   await page.goto('/settings');
@@ -55,12 +55,13 @@ test('undoes the last of several imports after a restart', async ({ page }) => {
   ] as const;
   for (const [path, modeLabel] of imports) {
     await pickFile(page, 'Import JSON', path);
+    await selectMode(page, modeLabel);
     await confirmImport(page, modeLabel);
   }
 
   await page.reload();
   await pressButton(page, 'Undo last import');
-  await confirmImport(page, 'Replace all data');
+  await confirmImport(page, 'Undo import');
 
   expect((await downloadBackup(page)).records).toEqual(original.records);
 });

@@ -1,4 +1,4 @@
-// Design tokens. docs/design.md explains their use.
+// Design tokens. LOOK.md explains their use.
 
 const INK = '#2B1220';
 

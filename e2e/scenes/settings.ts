@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
+import { SEED_REASONS } from '@/lib/seedRecords';
+
 import { fillField, pressButton, setFault } from '../fixtures';
 import type { Scene } from './scene';
 
@@ -39,7 +41,7 @@ const PREFERENCE_SCENES: Scene[] = [
     route: '/settings',
     dataset: 'empty',
     preferences: { shopName: 'Shri Banke Bihari Mishthan Bhandar and Sons, Old Clock Tower' },
-    prepare: (page) => page.getByText('Chashni 1.').scrollIntoViewIfNeeded(),
+    prepare: (page) => page.getByText(/\d+\.\d+\.\d+/).scrollIntoViewIfNeeded(),
   },
   {
     name: 'settings-language',
@@ -115,7 +117,7 @@ const CATALOG_SCENES: Scene[] = [
     route: '/settings/ingredients',
     dataset: 'empty',
     async prepare(page, t) {
-      await editRecord(page, t, 'Spices');
+      await editRecord(page, t, t('common.seedNames.Spices'));
       await pressButton(page, t('common.delete'));
     },
   },
@@ -125,7 +127,7 @@ const CATALOG_SCENES: Scene[] = [
     route: '/settings/ingredients',
     dataset: 'empty',
     async prepare(page, t) {
-      await archiveRecord(page, t, 'Mawa');
+      await archiveRecord(page, t, t('common.seedNames.Mawa'));
       await addIngredient(page, t, 'mawa');
     },
   },
@@ -152,7 +154,7 @@ const CATALOG_SCENES: Scene[] = [
     dataset: 'extremes',
     async prepare(page, t) {
       await pressButton(page, new RegExp(`^${t('common.wasteReasons')}`));
-      await archiveRecord(page, t, 'Overcooking');
+      await archiveRecord(page, t, t('common.seedNames.Overcooking'));
     },
   },
   {
@@ -161,8 +163,8 @@ const CATALOG_SCENES: Scene[] = [
     route: '/settings/waste-reasons',
     dataset: 'empty',
     async prepare(page, t) {
-      for (const name of ['Trimmings', 'Overcooking', 'Breakage', 'Other']) {
-        await archiveRecord(page, t, name);
+      for (const { name } of SEED_REASONS) {
+        await archiveRecord(page, t, t(`common.seedNames.${name}`));
       }
     },
   },

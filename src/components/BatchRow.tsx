@@ -57,9 +57,7 @@ export const BatchRow = memo(function BatchRow({
         <SweetPhoto name={batch.sweetName} photoUri={batch.photoUri} />
         <Row flex={1} gap="xs" wrap={isBadgeBelow}>
           <Column style={isBadgeBelow ? styles.fullWidth : styles.fill}>
-            <AppText variant="labelLarge" numberOfLines={2}>
-              {title}
-            </AppText>
+            <AppText variant="labelLarge">{title}</AppText>
             <Row align="baseline" wrap style={styles.details}>
               <AppText variant="bodySmall" color="textSecondary">
                 {time}

@@ -29,9 +29,7 @@ export function SweetTile({
     <AppPressable label={accessibilityLabel} onPress={onPress} style={styles.tile}>
       <SweetPhoto variant="cover" name={name} photoUri={photoUri} />
       <Column style={styles.caption}>
-        <AppText variant="labelMedium" numberOfLines={2}>
-          {name}
-        </AppText>
+        <AppText variant="labelMedium">{name}</AppText>
         <AppText variant="bodySmall" color="textSecondary">
           {subtitle}
         </AppText>

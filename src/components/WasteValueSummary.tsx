@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '@/hooks/useFormatters';
 import type { WasteValueTotal } from '@/lib/wasteValue';
@@ -13,8 +14,8 @@ export function WasteValueSummary({ total }: { total: WasteValueTotal }): ReactN
   const { formatMoney } = useFormatters();
 
   return (
-    <Row accessible gap="md">
-      <Column flex={1}>
+    <Row accessible gap="xs" justify="space-between" wrap>
+      <Column style={styles.label}>
         <AppText variant="labelMedium">{t('common.wasteValue')}</AppText>
         {total.unvaluedBatchCount > 0 && (
           <AppText variant="bodySmall" color="textSecondary">
@@ -26,3 +27,5 @@ export function WasteValueSummary({ total }: { total: WasteValueTotal }): ReactN
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ label: { flexShrink: 1 } });

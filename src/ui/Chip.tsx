@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 
-import { borderWidths, type ColorName, radii, spacing } from '@/theme';
+import { borderWidths, type ColorName, spacing } from '@/theme';
 
 import { AppPressable, type AppPressableProps } from './AppPressable';
 import { AppText } from './AppText';
@@ -42,7 +42,7 @@ export function Chip({
       {...pressableProps}
     >
       {icon && <Icon icon={icon} color={content} size={18} />}
-      <AppText variant="labelMedium" color={content} align="center" numberOfLines={2}>
+      <AppText variant="labelMedium" color={content} align="center">
         {label}
       </AppText>
       {trailingIcon && <Icon icon={trailingIcon} color={content} size={18} />}
@@ -60,7 +60,8 @@ const useStyles = createStylesHook(({ targetSize }) => ({
     minWidth: targetSize,
     maxWidth: '100%',
     paddingHorizontal: spacing.lg - 2,
-    borderRadius: radii.pill,
+    paddingVertical: spacing.xs,
+    borderRadius: targetSize / 2,
     borderWidth: borderWidths.thin,
   },
 }));

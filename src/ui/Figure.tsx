@@ -61,7 +61,13 @@ export function LabeledFigure({
   const accessibilityLabel = `${label}: ${figure.value} ${figure.unit ?? ''}`.trimEnd();
 
   return (
-    <Column accessible role="group" aria-label={accessibilityLabel} align={align}>
+    <Column
+      accessible
+      role="group"
+      aria-label={accessibilityLabel}
+      align={align}
+      style={styles.labeled}
+    >
       <AppText variant="overline" color={labelColor}>
         {label}
       </AppText>
@@ -70,4 +76,7 @@ export function LabeledFigure({
   );
 }
 
-const styles = StyleSheet.create({ figure: { columnGap: spacing.xs } });
+const styles = StyleSheet.create({
+  figure: { columnGap: spacing.xs },
+  labeled: { maxWidth: '100%' },
+});

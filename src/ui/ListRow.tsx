@@ -30,7 +30,7 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <Column flex={1}>
+      <Column flex={1} style={styles.text}>
         <AppText variant="labelLarge">{title}</AppText>
         {!!subtitle && (
           <AppText variant="bodySmall" color="textSecondary">
@@ -57,9 +57,13 @@ export function ListRow({
   );
 }
 
-const useStyles = createStylesHook(({ targetSize }) => ({
+const useStyles = createStylesHook(({ targetSize, textScale }) => ({
+  // With less width, the trailing content moves under the text.
+  text: { minWidth: 104 * textScale },
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: spacing.md,
     minHeight: targetSize + spacing.xs,

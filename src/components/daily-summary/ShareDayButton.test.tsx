@@ -31,6 +31,7 @@ it('shares the selected day from the Calendar', async () => {
 it('is not offered for a day without batches', async () => {
   await renderApp({ seed: insertTestSweet });
 
+  expect(screen.getByText('No batches today')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Share day' })).not.toBeOnTheScreen();
 });
 

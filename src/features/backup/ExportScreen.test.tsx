@@ -89,6 +89,7 @@ describe('the reminder on the Dashboard', () => {
     await pressExport('Export now');
     await pressButton('Done');
 
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
     expect(screen.queryByText('Time for a fresh copy')).not.toBeOnTheScreen();
   });
 
@@ -98,6 +99,7 @@ describe('the reminder on the Dashboard', () => {
     await pressButton('Not now');
     await restartApp(services);
 
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
     expect(screen.queryByText('Time for a fresh copy')).not.toBeOnTheScreen();
   });
 });

@@ -38,7 +38,7 @@ export function TodayCard({
 
   return (
     <Card variant="primary">
-      <Row gap="md" align="flex-end">
+      <Row gap="md" align="flex-end" wrap>
         {headline && (
           <LabeledFigure
             variant="figureHero"

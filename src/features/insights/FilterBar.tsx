@@ -7,13 +7,16 @@ import { StyleSheet } from 'react-native';
 import { UnitChips } from '@/components/UnitChips';
 import { useFormatters } from '@/hooks/useFormatters';
 import { type InsightsFilters, PERIOD_DAY_COUNTS } from '@/state/insightsFilters';
-import { maxTextScales, spacing } from '@/theme';
+import { spacing } from '@/theme';
 import { Chip } from '@/ui/Chip';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { Column, Row } from '@/ui/Flex';
 import { useTheme } from '@/ui/ThemeProvider';
 
 import { type PeriodSummary, selectUnitSummary } from './model/period';
+
+/** With less width than this for the range chips, the unit chip moves under them. */
+const MIN_RANGE_WIDTH = 196;
 
 interface FilterBarProps {
   filters: InsightsFilters;
@@ -55,15 +58,6 @@ export function FilterBar({ filters, period, isCondensed, onChange }: FilterBarP
     />
   );
 
-  if (isCondensed && textScale > maxTextScales.heading) {
-    return (
-      <Column gap="sm">
-        {rangeChips}
-        {unitChips}
-      </Column>
-    );
-  }
-
   if (!isCondensed) {
     return (
       <Row justify="space-between" wrap style={styles.expandedBar}>
@@ -75,8 +69,10 @@ export function FilterBar({ filters, period, isCondensed, onChange }: FilterBarP
 
   return (
     <Column gap="sm">
-      <Row gap="sm" align="flex-start">
-        <Column flex={1}>{rangeChips}</Column>
+      <Row gap="sm" align="flex-start" wrap>
+        <Column flex={1} style={{ minWidth: MIN_RANGE_WIDTH * textScale }}>
+          {rangeChips}
+        </Column>
         {selectedUnit && hasUnitChoice && (
           <Chip
             label={formatUnit(selectedUnit)}

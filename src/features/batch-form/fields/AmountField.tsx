@@ -19,6 +19,8 @@ const FIELD_SIZES = {
   rowWithUnitButton: { minCharacterCount: 6, characterWidth: 13, unitWidth: 70 },
 };
 
+const MAX_LARGE_CHARACTER_COUNT = 7;
+
 interface AmountFieldProps extends KeypadTarget {
   isInvalid: boolean;
   isLarge?: boolean;
@@ -42,6 +44,8 @@ export function AmountField({
     useKeypadField({ name, label, unit });
   const [isFocused, setIsFocused] = useState(false);
 
+  const variant =
+    isLarge && value.length <= MAX_LARGE_CHARACTER_COUNT ? 'figureLarge' : 'figureMedium';
   const rowSize = onChangeUnit ? FIELD_SIZES.rowWithUnitButton : FIELD_SIZES.row;
   const { minCharacterCount, characterWidth, unitWidth } = isLarge ? FIELD_SIZES.large : rowSize;
   const width =
@@ -61,7 +65,7 @@ export function AmountField({
         ref={ref}
         label={label}
         value={value}
-        variant={isLarge ? 'figureLarge' : 'figureMedium'}
+        variant={variant}
         keyboardType="decimal-pad"
         returnKeyType={hasKeypad ? undefined : 'done'}
         showSoftInputOnFocus={!hasKeypad}
@@ -78,7 +82,7 @@ export function AmountField({
         style={!isLarge && styles.rowInput}
       />
       {isLarge ? (
-        <TrailingUnit text={value} unit={unit} />
+        <TrailingUnit text={value} textVariant={variant} unit={unit} />
       ) : (
         <RowUnit label={label} unit={unit} onPress={onChangeUnit} />
       )}

@@ -43,7 +43,7 @@ export function AmountRow({
 
   return (
     <Column gap="xs">
-      <Row justify="flex-end" wrap style={styles.row}>
+      <Row justify="flex-end" wrap>
         <AppPressable
           label={title ? t('batchForm.changeRow', { name: title }) : placeholder}
           onPress={onChangeRecord}
@@ -71,7 +71,6 @@ export function AmountRow({
 
 const useStyles = createStylesHook(({ targetSize }) => ({
   // The remove button's target extends into the card's padding.
-  row: { marginRight: -spacing.md },
-  controls: { flexShrink: 1 },
+  controls: { flexShrink: 1, marginRight: -spacing.md },
   title: { flexGrow: 1, flexShrink: 1, minHeight: targetSize, justifyContent: 'center' },
 }));

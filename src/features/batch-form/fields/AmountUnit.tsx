@@ -4,22 +4,28 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/hooks/useFormatters';
 import { type Unit } from '@/lib/units';
-import { spacing } from '@/theme';
+import { spacing, type TextVariant } from '@/theme';
 import { AppPressable } from '@/ui/AppPressable';
 import { AppText } from '@/ui/AppText';
 import { Row } from '@/ui/Flex';
 import { Icon } from '@/ui/Icon';
 import { createStylesHook } from '@/ui/ThemeProvider';
 
+interface TrailingUnitProps {
+  text: string;
+  textVariant: TextVariant;
+  unit: Unit;
+}
+
 /** The unit of a left-aligned input. An invisible copy of `text` puts it after the last digit. */
-export function TrailingUnit({ text, unit }: { text: string; unit: Unit }): ReactNode {
+export function TrailingUnit({ text, textVariant, unit }: TrailingUnitProps): ReactNode {
   const { formatUnit } = useFormatters();
   const styles = useStyles();
 
   return (
     <Row aria-hidden style={styles.overlay}>
       <Row flex={1} align="baseline" gap="sm">
-        <AppText variant="figureLarge" numberOfLines={1} style={styles.invisible}>
+        <AppText variant={textVariant} numberOfLines={1} style={styles.invisible}>
           {text || '0'}
         </AppText>
         <AppText variant="labelLarge" color="textSecondary" style={styles.unit}>

@@ -62,6 +62,7 @@ it.each([
 it('has no value or target if the shop sets neither', async () => {
   await renderApp({ seed: (database) => insertTwoUnits(database, null), route });
 
+  expect(screen.getByLabelText(/^pcs: produced/)).toBeOnTheScreen();
   expect(screen.queryByText(/target|worth|₹/i)).not.toBeOnTheScreen();
   expect(screen.queryByLabelText(/target/i)).not.toBeOnTheScreen();
 });

@@ -34,7 +34,7 @@ export function WasteSources({ sweetName, reasonName }: WasteSourcesProps): Reac
           <AppText variant="overline" color="onPrimary" align={align}>
             {label}
           </AppText>
-          <AppText variant="labelMedium" color="onPrimary" align={align} numberOfLines={2}>
+          <AppText variant="labelMedium" color="onPrimary" align={align}>
             {name}
           </AppText>
         </Column>

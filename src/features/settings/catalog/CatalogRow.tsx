@@ -1,7 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '@/hooks/useFormatters';
 import { spacing } from '@/theme';
@@ -10,6 +9,7 @@ import { Chip } from '@/ui/Chip';
 import { Column, Row } from '@/ui/Flex';
 import { Icon } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
+import { createStylesHook } from '@/ui/ThemeProvider';
 
 import type { CatalogItem, CatalogKind } from './catalogKinds';
 import { useArchiveToggle } from './useArchiveToggle';
@@ -24,6 +24,7 @@ export function CatalogRow({ kind, record, onEdit }: CatalogRowProps): ReactNode
   const { t } = useTranslation();
   const { formatName, formatUnit } = useFormatters();
   const toggleArchived = useArchiveToggle(kind, record);
+  const styles = useStyles();
   const name = formatName(record);
 
   const trailing = !record.archived && (
@@ -34,8 +35,8 @@ export function CatalogRow({ kind, record, onEdit }: CatalogRowProps): ReactNode
   );
 
   return (
-    <Row gap="md">
-      <Column flex={1}>
+    <Row wrap style={styles.row}>
+      <Column flex={1} style={styles.name}>
         <ListRow
           title={name}
           accessibilityLabel={t('settings.catalog.edit', { name })}
@@ -56,6 +57,8 @@ export function CatalogRow({ kind, record, onEdit }: CatalogRowProps): ReactNode
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ textScale }) => ({
+  row: { columnGap: spacing.md },
+  name: { minWidth: 120 * textScale },
   restoreChip: { marginVertical: spacing.sm },
-});
+}));

@@ -125,9 +125,11 @@ export function TotalsTable({ batches }: { batches: BatchSummary[] }): ReactNode
   const layout: TableLayout = {
     isStacked: !columnWidths,
     unitWidth: (UNIT_COLUMN_WIDTH + (columnWidths ? 0 : spacing.md)) * textScale,
-    cellStyles:
-      columnWidths?.map((flexBasis) => ({ ...styles.cell, flexBasis })) ??
-      TOTALS_COLUMNS.map(() => styles.stackedCell),
+    cellStyles: TOTALS_COLUMNS.map(({ flexGrow }, index) =>
+      columnWidths
+        ? { ...styles.cell, flexGrow, flexBasis: columnWidths[index] }
+        : styles.stackedCell
+    ),
   };
 
   return (
@@ -157,7 +159,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md - 2,
     borderRadius: radii.button,
   },
-  cell: { flexGrow: 1, alignItems: 'flex-end' },
+  cell: { alignItems: 'flex-end' },
   stackedCell: { minWidth: '50%', paddingRight: spacing.xs, paddingVertical: 2 },
   headingGap: { paddingLeft: spacing.sm },
   figure: { gap: 2 },

@@ -2,12 +2,12 @@ import sum from 'lodash/sum';
 
 import { spacing } from '@/theme';
 
-/** `minWidth` holds the longest word of the heading, in dp. */
+/** `minWidth` holds the longest word of the heading, in dp. `flexGrow` shares out the rest. */
 export const TOTALS_COLUMNS = [
-  { key: 'produced', color: 'text', minWidth: 60 },
-  { key: 'waste', color: 'onWasteContainer', minWidth: 48 },
-  { key: 'netYield', color: 'onNetYieldContainer', minWidth: 52 },
-  { key: 'wastePercent', color: 'text', minWidth: 52 },
+  { key: 'produced', color: 'text', minWidth: 60, flexGrow: 1 },
+  { key: 'waste', color: 'onWasteContainer', minWidth: 48, flexGrow: 1 },
+  { key: 'netYield', color: 'onNetYieldContainer', minWidth: 52, flexGrow: 2 },
+  { key: 'wastePercent', color: 'text', minWidth: 52, flexGrow: 1.4 },
 ] as const;
 
 export const UNIT_COLUMN_WIDTH = 32;

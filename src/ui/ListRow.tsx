@@ -59,10 +59,11 @@ export function ListRow({
 
 const useStyles = createStylesHook(({ targetSize, textScale }) => ({
   // With less width, the trailing content moves under the text.
-  text: { minWidth: 104 * textScale },
+  text: { minWidth: 76 * textScale },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     justifyContent: 'flex-end',
     alignItems: 'center',
     gap: spacing.md,

@@ -23,7 +23,7 @@ const HEIGHT_RATIOS = { onePane: 0.056, twoPanes: 0.1 };
 
 /** These sizes ignore the text scale, because the width of a cell does too. */
 const DOT_SIZE = 6;
-const WARNING_SIZES = { phone: 14, tablet: 20 };
+const WARNING_SIZES = { phone: 12, tablet: 20 };
 
 interface DayCellProps {
   date: LocalDate;
@@ -131,6 +131,6 @@ const useStyles = createStylesHook(({ colors, textScale }) => ({
     minHeight: typography.labelSmall.lineHeight * textScale,
     marginHorizontal: -2 * borderWidths.outline,
   },
-  warning: { position: 'absolute', top: -spacing.xs, right: -spacing.xs },
+  warning: { position: 'absolute', top: -6, right: -5 },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: radii.pill },
 }));

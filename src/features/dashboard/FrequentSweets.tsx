@@ -26,7 +26,7 @@ export function FrequentSweets({ latestBatches }: { latestBatches: BatchSummary[
   const minCellWidth = MIN_TILE_WIDTH * textScale + spacing.md;
 
   // In the scrolling row, part of the next tile stays visible to show that there are more.
-  const partialColumn = isGrid ? 0 : 0.4;
+  const partialColumn = isGrid ? 0 : 0.2;
   const columnCount = Math.max(2, Math.floor((width + spacing.md) / minCellWidth - partialColumn));
   const cellWidth = Math.floor((width + spacing.md) / (columnCount + partialColumn));
   const tileWidth = Math.max(cellWidth - spacing.md, MIN_NAME_WIDTH * textScale);

@@ -87,7 +87,7 @@ export function PhotoCard({ draft }: { draft: FormDraft }): ReactNode {
 const useStyles = createStylesHook(({ colors }) => ({
   card: { padding: spacing.md },
   frame: { overflow: 'hidden', borderRadius: radii.input },
-  phonePhoto: { aspectRatio: 16 / 9 },
+  phonePhoto: { aspectRatio: 3 / 2 },
   phonePlaceholder: { aspectRatio: 7 / 2 },
   progress: { position: 'absolute', inset: 0, backgroundColor: colors.surfaceMuted },
   removeButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },

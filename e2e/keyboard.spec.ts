@@ -24,6 +24,20 @@ test('replaces the copied quantity with typed text', async ({ page }) => {
   await expect(page.getByRole('textbox', { name: 'Quantity produced' })).toHaveValue('75');
 });
 
+test('replaces a tapped amount with the keys of the keypad', async ({ page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await openApp(page, '/', { dataset: 'sample' });
+  await pressButton(page, /^Make again: Kaju Katli/);
+  const amount = page.getByRole('textbox', { name: 'Sugar amount' });
+
+  await amount.tap();
+  for (const keyLabel of ['1', 'Decimal point', '5']) {
+    await pressButton(page, keyLabel);
+  }
+
+  await expect(amount).toHaveValue('1.5');
+});
+
 for (const size of [
   { width: 960, height: 600 },
   { width: 600, height: 960 },

@@ -44,7 +44,7 @@ export async function getSweet(reader: SqlReader, id: string): Promise<Sweet | n
   return row ? toSweet(row) : null;
 }
 
-/** Counts the batches of a sweet that have no `unitValue`, for each unit that has any. */
+/** Counts the batches of a sweet that have no `unitValue`, per unit. */
 export async function countUnvaluedBatches(
   reader: SqlReader,
   sweetId: string

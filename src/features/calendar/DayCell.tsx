@@ -9,7 +9,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import type { LocalDate } from '@/lib/types';
 import { isAboveTarget } from '@/lib/yield';
 import { useWasteTarget } from '@/state/preferences';
-import { borderWidths, radii, spacing, typography } from '@/theme';
+import { borderWidths, radii, typography } from '@/theme';
 import { AppPressable } from '@/ui/AppPressable';
 import { AppText } from '@/ui/AppText';
 import { Row } from '@/ui/Flex';

@@ -40,8 +40,11 @@ export function AmountField({
   const { textScale } = useTheme();
   const { control, setValue } = useFormContext<BatchFormValues>();
   const { ref, value } = useController({ control, name }).field;
-  const { hasKeypad, isKeypadTarget, isCaretAtEnd, handleFocus, handleSelectionChange } =
-    useKeypadField({ name, label, unit });
+  const { hasKeypad, isKeypadTarget, isCaretAtEnd, handleFocus, handlePressIn } = useKeypadField({
+    name,
+    label,
+    unit,
+  });
   const [isFocused, setIsFocused] = useState(false);
 
   const variant =
@@ -73,7 +76,7 @@ export function AmountField({
         selectTextOnFocus
         onChangeText={(text) => setValue(name, text)}
         selection={isCaretAtEnd ? { start: value.length, end: value.length } : undefined}
-        onSelectionChange={({ nativeEvent }) => handleSelectionChange(nativeEvent.selection)}
+        onPressIn={handlePressIn}
         onFocus={() => {
           setIsFocused(true);
           handleFocus();

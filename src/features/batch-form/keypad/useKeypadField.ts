@@ -13,7 +13,7 @@ interface KeypadField {
   /** The keypad is appending to the text, so the caret must follow it. */
   isCaretAtEnd: boolean;
   handleFocus: () => void;
-  handleSelectionChange: (selection: { start: number; end: number }) => void;
+  handlePressIn: () => void;
 }
 
 /** Makes an amount field the keypad's target from its focus until another amount gets the focus. */
@@ -40,9 +40,10 @@ export function useKeypadField({ name, label, unit }: KeypadTarget): KeypadField
     }
   }
 
-  function handleSelectionChange({ start, end }: { start: number; end: number }): void {
+  // A tap on the field that already has the focus replaces its selection with a caret.
+  function handlePressIn(): void {
     if (isActive) {
-      useKeypadTarget.setState({ isTextSelected: end > start });
+      useKeypadTarget.setState({ isTextSelected: false });
     }
   }
 
@@ -51,6 +52,6 @@ export function useKeypadField({ name, label, unit }: KeypadTarget): KeypadField
     isKeypadTarget: hasKeypad && isActive,
     isCaretAtEnd,
     handleFocus,
-    handleSelectionChange,
+    handlePressIn,
   };
 }

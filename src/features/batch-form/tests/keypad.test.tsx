@@ -45,9 +45,7 @@ describe.each(['landscapeTablet', 'portraitTablet'] as const)('%s', (sizeName) =
 
   it('appends after a tap has removed the selection', async () => {
     fireEvent(getQuantityField(), 'focus');
-    fireEvent(getQuantityField(), 'selectionChange', {
-      nativeEvent: { selection: { start: 3, end: 3 } },
-    });
+    fireEvent(getQuantityField(), 'pressIn');
 
     await pressButton('5');
 

@@ -126,12 +126,19 @@ describe('Merge', () => {
 });
 
 describe('Replace', () => {
-  it('takes the shop settings of the file', async () => {
+  it('warns that it overwrites the shop settings', async () => {
     const device = await createTestDevice(buildFile({ shopName: 'Gupta Sweets', currency: '$' }));
 
     const { preview } = await importFile(device, buildFile({ wasteTargetPct: 5 }), 'replace');
 
     expect(preview.replace.overwritesSettings).toBe(true);
+  });
+
+  it('takes the shop settings of the file', async () => {
+    const device = await createTestDevice(buildFile({ shopName: 'Gupta Sweets', currency: '$' }));
+
+    await importFile(device, buildFile({ wasteTargetPct: 5 }), 'replace');
+
     expect((await readShopData(device)).settings).toEqual({
       shopName: null,
       currency: null,

@@ -16,11 +16,19 @@ function openSettings() {
 }
 
 describe('Export JSON', () => {
-  it('shares one dated file when pressed twice', async () => {
+  it('shares once when pressed twice', async () => {
     const { services } = await openSettings();
 
     await pressButtonTwice('Export JSON');
     await advanceTime(1000);
+
+    expect(services.sharing.shareFile).toHaveBeenCalledTimes(1);
+  });
+
+  it('shares a file that is named after the day', async () => {
+    const { services } = await openSettings();
+
+    await pressExport();
 
     expect(services.sharing.shareFile.mock.calls).toEqual([
       ['file:///container/exports/batch-log-2027-01-08.json', 'application/json'],

@@ -90,9 +90,14 @@ it('offers a PDF for 3,000 batches', async () => {
   expect(screen.getByRole('button', { name: 'Share PDF' })).toBeEnabled();
 });
 
+it('explains that 3,001 batches are too many for a PDF', async () => {
+  await renderApp({ seed: (database) => insertIdenticalBatches(database, 3001), route: '/report' });
+
+  expect(screen.getByText('3,001 batches are too many for a PDF')).toBeOnTheScreen();
+});
+
 it('offers CSV instead of a PDF for 3,001 batches', async () => {
   await renderApp({ seed: (database) => insertIdenticalBatches(database, 3001), route: '/report' });
-  expect(screen.getByText('3,001 batches are too many for a PDF')).toBeOnTheScreen();
 
   await pressButton('Use CSV instead');
 

@@ -26,13 +26,22 @@ function openKajuKatli(seed = insertTestSweet) {
 }
 
 describe('a new sweet', () => {
-  it('is stored once, with clean text, when Save is pressed twice', async () => {
+  it('is stored once when Save is pressed twice', async () => {
+    const { connection } = await renderApp({ route: '/sweet/new' });
+    await fillField('Name', 'Kesar Peda');
+
+    await pressButtonTwice('Save');
+
+    expect(await listSweets(connection)).toHaveLength(1);
+  });
+
+  it('is stored with clean text', async () => {
     const { connection } = await renderApp({ route: '/sweet/new' });
 
     await fillField('Name', '  Kesar   Peda ');
     await pressControl('radio', 'tray');
     await fillField('Description', ' One saffron strand each. ');
-    await pressButtonTwice('Save');
+    await pressButton('Save');
 
     expect(await listSweets(connection)).toMatchObject([
       { name: 'Kesar Peda', defaultUnit: 'tray', description: 'One saffron strand each.' },
